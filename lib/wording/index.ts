@@ -1,0 +1,31 @@
+import { cast } from "./cast";
+import { common } from "./common";
+import { convert } from "./convert";
+import { formula } from "./formula";
+import { history } from "./history";
+import type { Language } from "./phrase";
+import { scan } from "./scan";
+import { settings } from "./settings";
+import { voice } from "./voice";
+
+export { LANGUAGES, type Language } from "./phrase";
+
+export const CATALOGUE = {
+  ...common,
+  ...convert,
+  ...history,
+  ...formula,
+  ...settings,
+  ...voice,
+  ...scan,
+  ...cast,
+};
+
+export type PhraseKey = keyof typeof CATALOGUE;
+export type PhraseValues = Readonly<Record<string, string | number>>;
+
+/** Looks up a phrase and fills in its `{name}` placeholders. */
+export function phraseIn(language: Language, key: PhraseKey, values: PhraseValues = {}): string {
+  const template: string = CATALOGUE[key][language];
+  return template.replace(/\{(\w+)\}/g, (mark, name: string) => String(values[name] ?? mark));
+}

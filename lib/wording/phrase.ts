@@ -1,0 +1,6 @@
+export const LANGUAGES = ["en", "hi"] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** One piece of wording in every language. `{name}` marks a value that is filled in. */
+export type Phrase = Readonly<Record<Language, string>>;
+export type Phrases = Readonly<Record<string, Phrase>>;

@@ -1,0 +1,3 @@
+import type { Phrases } from "./phrase";
+
+export const voice = {} as const satisfies Phrases;

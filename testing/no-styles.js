@@ -1,0 +1,1 @@
+// Jest loads this file in place of a style sheet.
