@@ -1,0 +1,69 @@
+import { entriesFor, MAPPING, type VariantEntry } from "./mapping";
+import { memoize } from "./memo";
+import { HALANT, NUKTA, REPH, Sign, signBits } from "./syllable";
+import type { Variant } from "./types";
+
+/** The part that a key plays in a syllable. */
+export const Role = {
+  /** A full consonant or conjunct. */
+  letter: 0,
+  /** Signs typed after their cluster. */
+  sign: 1,
+  /** A consonant without its stem. */
+  half: 2,
+  /** The short i, alone or with other signs, typed before its cluster. */
+  leadingSign: 3,
+  vowel: 4,
+  /** The rakar or the joining ya, hung on the letter before. */
+  subjoined: 5,
+  nukta: 6,
+  /** Digits and punctuation. */
+  symbol: 7,
+} as const;
+
+export interface Glyph {
+  role: (typeof Role)[keyof typeof Role];
+  /** What it adds to the cluster, without a final halant. */
+  letters: string;
+  signs: number;
+}
+
+/** What each key draws, by character code. */
+export type Glyphs = readonly (Glyph | undefined)[];
+
+/** Windows-1252 from 0x80 to 0x9F. Text decoded as Latin-1 has control codes in their place. */
+const WINDOWS_1252 = "€\x81‚ƒ„…†‡ˆ‰Š‹Œ\x8dŽ\x8f\x90‘’“”•–—˜™š›œ\x9džŸ";
+const CODES = 0x2220;
+
+function describe({ unicode, category }: Omit<VariantEntry, "id">): Glyph {
+  if (unicode === NUKTA) return { role: Role.nukta, letters: NUKTA, signs: 0 };
+  if (category === "symbol" || category === "digit" || unicode === "ः") {
+    return { role: Role.symbol, letters: unicode, signs: 0 };
+  }
+  if (category === "vowel") return { role: Role.vowel, letters: unicode, signs: 0 };
+
+  const hasReph = category === "matra" && unicode.startsWith(REPH);
+  let letters = hasReph ? unicode.slice(REPH.length) : unicode;
+  let signs = hasReph ? Sign.reph : 0;
+  for (let bits; (bits = signBits(letters.slice(-1))); letters = letters.slice(0, -1)) {
+    signs |= bits;
+  }
+  if (!letters) return { role: signs & Sign.shortI ? Role.leadingSign : Role.sign, letters, signs };
+  if (letters.startsWith(HALANT)) return { role: Role.subjoined, letters, signs };
+  return signs === Sign.halant
+    ? { role: Role.half, letters, signs: 0 }
+    : { role: Role.letter, letters, signs };
+}
+
+/** Sequences of several keys need no entry: the syllable grammar builds them from these. */
+export const glyphsFor = memoize((variant: Variant): Glyphs => {
+  const glyphs = new Array<Glyph | undefined>(CODES).fill(undefined);
+  // A key that the variant has no use for keeps its meaning from 010.
+  for (const entry of [...entriesFor(variant), ...MAPPING]) {
+    if (entry.kruti.length === 1) glyphs[entry.kruti.charCodeAt(0)] ??= describe(entry);
+  }
+  for (let byte = 0; byte < WINDOWS_1252.length; byte++) {
+    glyphs[0x80 + byte] = glyphs[WINDOWS_1252.charCodeAt(byte)];
+  }
+  return glyphs;
+});

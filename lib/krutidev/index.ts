@@ -1,0 +1,4 @@
+export { safeCut } from "./cuts";
+export { convert, createLiveConverter } from "./document";
+export { entriesFor, type VariantEntry } from "./mapping";
+export * from "./types";
