@@ -35,8 +35,9 @@ const domains = {
   editor: ["krutidev"],
   formula: ["krutidev"],
   cast: ["krutidev", "editor", "appearance", "wording"],
-  history: ["krutidev"],
-  settings: ["krutidev", "appearance", "wording"],
+  storage: [],
+  history: ["krutidev", "editor", "storage"],
+  settings: ["krutidev", "appearance", "wording", "storage"],
 };
 const inLib = (name) => `lib/${name}`;
 const allDomains = Object.keys(domains).map(inLib);
@@ -53,7 +54,7 @@ module.exports = defineConfig([
   layer(["lib/state/**"], [...allDomains, "lib/state"], viewPackages),
   layer(["lib/device/**"], [...allDomains, "lib/device"]),
   layer(["components/ui/**"], ["lib/appearance", "lib/wording", "components/ui"]),
-  layer(["components/hooks/**"], [...allDomains, "lib/state"]),
+  layer(["components/hooks/**"], [...allDomains, "lib/state", "components/ui"]),
   ...features.map((name) => layer([`components/${name}/**`], [...forViews, `components/${name}`])),
   layer(["app/**"], ["components", "lib/state"]),
   layer(["app/_layout.tsx"], ["components", "lib/state", "lib/device", "global\\.css"]),

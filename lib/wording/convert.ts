@@ -1,3 +1,59 @@
 import type { Phrases } from "./phrase";
 
-export const convert = {} as const satisfies Phrases;
+export const convert = {
+  "convert.inputLabel": { en: "{encoding} input", hi: "{encoding} इनपुट" },
+  "convert.outputLabel": { en: "{encoding} output", hi: "{encoding} नतीजा" },
+  "convert.example.k2u": { en: "ueLrs", hi: "ueLrs" },
+  "convert.example.u2k": { en: "नमस्ते", hi: "नमस्ते" },
+  "convert.placeholder": { en: "For example: {example}", hi: "जैसे: {example}" },
+  "convert.hint": { en: "Paste or type text to convert", hi: "बदलने के लिए पाठ पेस्ट या टाइप करें" },
+  "convert.count": { en: "{count} / {limit}", hi: "{count} / {limit}" },
+  "convert.monospace": {
+    en: "KrutiDev shows in monospace: its font is not bundled.",
+    hi: "कृतिदेव सादे रोमन अक्षरों में दिखता है: उसका फ़ॉन्ट ऐप में नहीं है।",
+  },
+  "convert.paste": { en: "Paste", hi: "पेस्ट" },
+  "convert.clear": { en: "Clear", hi: "मिटाएँ" },
+  "convert.swap": { en: "Swap", hi: "पलटें" },
+  "convert.share": { en: "Share", hi: "शेयर" },
+  "convert.keepEnglish": { en: "Keep English", hi: "अंग्रेज़ी न बदलें" },
+  "convert.keepSelection": { en: "Keep as English", hi: "इसे अंग्रेज़ी रखें" },
+  "convert.flip": {
+    en: "{text}: kept as English. Convert it",
+    hi: "{text}: अंग्रेज़ी रखा गया। इसे बदलें",
+  },
+  "convert.hiddenKeys": { en: "More KrutiDev keys", hi: "कृतिदेव की और कुंजियाँ" },
+  "convert.truncated": {
+    en: "Text truncated at 20,000 characters.",
+    hi: "पाठ 20,000 अक्षरों की सीमा पर काटा गया।",
+  },
+  "convert.rest": { en: "{count} more characters", hi: "{count} अक्षर और बाकी हैं" },
+  "convert.nextPart": { en: "Next part", hi: "अगला भाग" },
+  "convert.undo.cleared": { en: "Text cleared", hi: "पाठ मिटाया गया" },
+  "convert.undo.replaced": { en: "Text replaced", hi: "पिछला पाठ हटाया गया" },
+  "convert.undo.flipped": { en: "Read as KrutiDev", hi: "कृतिदेव माना गया" },
+  "convert.undo.kept": { en: "Kept as English", hi: "अंग्रेज़ी रखा गया" },
+  "convert.looksLike": { en: "This looks like {encoding}.", hi: "यह {encoding} लगता है।" },
+  "convert.switch": { en: "Switch direction", hi: "दिशा बदलें" },
+  "convert.otherFont": {
+    en: "This does not look like KrutiDev. It may be another legacy font.",
+    hi: "यह कृतिदेव नहीं लगता। यह कोई दूसरा पुराना फ़ॉन्ट हो सकता है।",
+  },
+  "convert.undrawable": {
+    en: "KrutiDev cannot draw {things}. Give the marked text another font.",
+    hi: "कृतिदेव में {things} नहीं बनते। चिह्नित पाठ को दूसरा फ़ॉन्ट दें।",
+  },
+  "convert.latinLetters": { en: "Latin letters", hi: "रोमन अक्षर" },
+  "convert.pasteEmpty": {
+    en: "The clipboard has no text, or pasting was not allowed.",
+    hi: "क्लिपबोर्ड में पाठ नहीं है, या पेस्ट की अनुमति नहीं मिली।",
+  },
+  "convert.pasteRefused": {
+    en: "The clipboard could not be read. Paste into the box instead.",
+    hi: "क्लिपबोर्ड पढ़ा नहीं जा सका। सीधे बॉक्स में पेस्ट करें।",
+  },
+  "convert.shareFailed": {
+    en: "Sharing is not available here. Use Copy instead.",
+    hi: "यहाँ शेयर नहीं हो सकता। इसके बजाय कॉपी करें।",
+  },
+} as const satisfies Phrases;

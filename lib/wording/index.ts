@@ -8,6 +8,7 @@ import { scan } from "./scan";
 import { settings } from "./settings";
 import { voice } from "./voice";
 
+export { groupDigits } from "./numbers";
 export { LANGUAGES, type Language } from "./phrase";
 
 export const CATALOGUE = {

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ActionButton } from "./ActionButton";
+import { Typography } from "./Typography";
+import { useSay } from "./wording";
+
+interface ScreenProps {
+  title?: string;
+  /** Controls at the end of the title row. */
+  actions?: ReactNode;
+  /** Makes this a screen outside the tabs: it gets a Back button and clears the home bar itself. */
+  onBack?(): void;
+  children: ReactNode;
+}
+
+/** A centred column with gutters, clear of the system bars and the keyboard. It does not scroll. */
+export function Screen({ title, actions, onBack, children }: ScreenProps) {
+  const say = useSay();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View
+        role="main"
+        className="flex-1 bg-page"
+        style={{
+          paddingTop: top,
+          paddingLeft: left,
+          paddingRight: right,
+          paddingBottom: onBack ? bottom : 0,
+        }}
+      >
+        <View className="w-full max-w-[752px] flex-1 self-center px-4">
+          {title !== undefined && (
+            <View className="min-h-14 flex-row items-center gap-1 md:min-h-20">
+              {onBack && (
+                <ActionButton
+                  label={say("action.back")}
+                  icon="arrow-back"
+                  look="quiet"
+                  layout="icon"
+                  className="-ml-3"
+                  onPress={onBack}
+                />
+              )}
+              <Typography strong role="heading" size="title" className="flex-1">
+                {title}
+              </Typography>
+              {actions}
+            </View>
+          )}
+          {children}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,60 @@
+import { Pressable, View } from "react-native";
+
+import { classes } from "./classes";
+import { Typography } from "./Typography";
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface OneOfProps<Value> {
+  label: string;
+  value: Value;
+  options: readonly Option<Value>[];
+  onChange(value: Value): void;
+  testID?: string;
+}
+
+/** A segmented switch between a few values. */
+export function Segments<Value extends string | number>({
+  label,
+  value,
+  options,
+  onChange,
+  testID,
+}: OneOfProps<Value>) {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      testID={testID}
+      className="flex-row overflow-hidden rounded-xl border border-divider bg-card"
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            className={classes(
+              "min-h-11 flex-1 items-center justify-center px-1 active:opacity-70",
+              chosen && "bg-accent",
+            )}
+          >
+            <Typography
+              strong
+              size="small"
+              tone={chosen ? "onAccent" : "ink"}
+              className="max-w-full text-center"
+            >
+              {option.label}
+            </Typography>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
