@@ -1,0 +1,18 @@
+import { CastButton } from "@/components/cast/CastButton";
+import { ConvertScreen } from "@/components/convert/ConvertScreen";
+import { ScanButton } from "@/components/scan/ScanButton";
+import { MicButton } from "@/components/voice/MicButton";
+
+export default function ConvertRoute() {
+  return (
+    <ConvertScreen
+      inputTools={
+        <>
+          <MicButton />
+          <ScanButton />
+        </>
+      }
+      outputTools={<CastButton />}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function CastButton() {
+  return null;
+}

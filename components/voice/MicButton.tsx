@@ -1,0 +1,3 @@
+export function MicButton() {
+  return null;
+}

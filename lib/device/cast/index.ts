@@ -1,0 +1,3 @@
+import type { CastDevice } from "@/lib/cast/device";
+
+export const castDevice: CastDevice = {};

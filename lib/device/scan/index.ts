@@ -1,0 +1,3 @@
+import type { ScanDevice } from "@/lib/scan/device";
+
+export const scanDevice: ScanDevice = {};

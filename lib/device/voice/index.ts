@@ -1,0 +1,3 @@
+import type { VoiceDevice } from "@/lib/voice/device";
+
+export const voiceDevice: VoiceDevice = {};

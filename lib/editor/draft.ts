@@ -1,0 +1,25 @@
+import type { Choice, Direction, Variant } from "@/lib/krutidev";
+
+export const INPUT_LIMIT = 20_000;
+
+export const SOURCES = ["typed", "voice", "scan"] as const;
+export type Source = (typeof SOURCES)[number];
+
+/** Everything that decides the output. */
+export interface Draft {
+  input: string;
+  direction: Direction;
+  variant: Variant;
+  keepEnglish: boolean;
+  choices: readonly Choice[];
+  source: Source;
+}
+
+/** A draft with the output that the user saw for it. */
+export interface Snapshot extends Draft {
+  output: string;
+}
+
+export function opposite(direction: Direction): Direction {
+  return direction === "k2u" ? "u2k" : "k2u";
+}

@@ -1,0 +1,27 @@
+import type { CastDevice } from "@/lib/cast/device";
+import type { ScanDevice } from "@/lib/scan/device";
+import type { VoiceDevice } from "@/lib/voice/device";
+
+import { createCastStore } from "./cast";
+import { createCore, type CoreDevice } from "./core";
+import { createScanStore } from "./scan";
+import { createVoiceStore } from "./voice";
+
+/** All that the app asks of the phone or browser that it runs on. */
+export interface Device extends CoreDevice {
+  cast: CastDevice;
+  voice: VoiceDevice;
+  scan: ScanDevice;
+}
+
+export type Stores = ReturnType<typeof createStores>;
+
+export function createStores(device: Device) {
+  const core = createCore(device);
+  return {
+    ...core,
+    cast: createCastStore(device.cast, core),
+    voice: createVoiceStore(device.voice, core),
+    scan: createScanStore(device.scan, core),
+  };
+}
