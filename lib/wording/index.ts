@@ -4,6 +4,7 @@ import { convert } from "./convert";
 import { formula } from "./formula";
 import { history } from "./history";
 import type { Language } from "./phrase";
+import { privacy } from "./privacy";
 import { scan } from "./scan";
 import { settings } from "./settings";
 import { voice } from "./voice";
@@ -20,6 +21,7 @@ export const CATALOGUE = {
   ...voice,
   ...scan,
   ...cast,
+  ...privacy,
 };
 
 export type PhraseKey = keyof typeof CATALOGUE;
