@@ -4,6 +4,13 @@ export interface Hsl {
   l: number;
 }
 
+export const ACCENT_RANGES = {
+  h: { min: 0, max: 360 },
+  s: { min: 0, max: 100 },
+  l: { min: 20, max: 80 },
+} as const;
+
+/** Settings store a preset by its position, so the order must stay. */
 export const ACCENT_PRESETS = [
   { name: "teal", h: 180, s: 55, l: 24 },
   { name: "green", h: 135, s: 50, l: 38 },

@@ -2,13 +2,19 @@ import { ACCENT_PRESETS, type Hsl } from "@/lib/appearance/accent";
 import type { Direction, Variant } from "@/lib/krutidev";
 import type { Language } from "@/lib/wording";
 
+export const THEME_MODES = ["system", "light", "dark"] as const;
+export const HISTORY_LIMITS = [50, 100, 200] as const;
+
+/** Lower ports need privileges that an app does not have. */
+export const CAST_PORTS = { min: 1024, max: 65_535 } as const;
+
 export interface Settings {
-  themeMode: "system" | "light" | "dark";
+  themeMode: (typeof THEME_MODES)[number];
   accentPreset: number | null;
   customHue: number;
   customSat: number;
   customLight: number;
-  historyLimit: 50 | 100 | 200;
+  historyLimit: (typeof HISTORY_LIMITS)[number];
   autoSave: boolean;
   defaultDirection: Direction;
   defaultVariant: Variant;
@@ -37,4 +43,11 @@ export const DEFAULT_SETTINGS: Settings = {
 export function accentOf(settings: Settings): Hsl {
   const preset = settings.accentPreset === null ? undefined : ACCENT_PRESETS[settings.accentPreset];
   return preset ?? { h: settings.customHue, s: settings.customSat, l: settings.customLight };
+}
+
+/** The port that `text` names, in Latin or Devanagari digits, or null. */
+export function portFrom(text: string): number | null {
+  const digits = text.trim().replace(/[०-९]/g, (digit) => String("०१२३४५६७८९".indexOf(digit)));
+  const port = /^\d+$/.test(digits) ? Number(digits) : NaN;
+  return port >= CAST_PORTS.min && port <= CAST_PORTS.max ? port : null;
 }

@@ -1,23 +1,95 @@
 import { createStore } from "zustand/vanilla";
 
+import {
+  amendSettings,
+  decodeSettings,
+  SETTINGS_KEY,
+  UNREADABLE_SETTINGS,
+  type SettingsReading,
+} from "@/lib/settings/format";
 import { DEFAULT_SETTINGS, type Settings } from "@/lib/settings/settings";
 import type { KeyValueStore } from "@/lib/storage/key-value-store";
+import { createTaskQueue } from "@/lib/storage/task-queue";
 
 import type { NoticesStore } from "./notices";
 
-interface SettingsState {
-  values: Settings;
+interface SettingsState extends SettingsReading {
   /** False until the stored settings have been read, or have failed to be. */
   loaded: boolean;
   update(change: Partial<Settings>): void;
+  /** `update` for a control that is being dragged: it is stored at most twice a second. */
+  slide(change: Partial<Settings>): void;
 }
+
+interface SettingsNeeds {
+  storage: KeyValueStore;
+  notices: NoticesStore;
+}
+
+const SLIDE_WRITE_MS = 500;
 
 export type SettingsStore = ReturnType<typeof createSettingsStore>;
 
-export function createSettingsStore(_needs: { storage: KeyValueStore; notices: NoticesStore }) {
-  return createStore<SettingsState>()((set) => ({
+export function createSettingsStore({ storage, notices }: SettingsNeeds) {
+  const enqueue = createTaskQueue();
+  const warn = notices.getState().show.bind(null, "warning");
+  /** What the user has changed and storage does not hold yet. */
+  let unstored: Partial<Settings> | null = null;
+  let readFailed = false;
+  let slideTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function show({ values, unreadable }: SettingsReading, change = unstored ?? {}) {
+    return {
+      values: { ...values, ...change },
+      unreadable: unreadable.filter((name) => !(name in change)),
+    };
+  }
+
+  async function load() {
+    const reading = await storage.getItem(SETTINGS_KEY).then(decodeSettings, () => null);
+    readFailed = reading === null;
+    store.setState({ ...show(reading ?? UNREADABLE_SETTINGS), loaded: true });
+    if (store.getState().unreadable.includes("autoSave")) warn("settings.readFailed");
+  }
+
+  /** Reads first, so that nothing is ever written over a value that could not be read. */
+  async function write() {
+    if (!unstored) return;
+    const stored = await storage.getItem(SETTINGS_KEY);
+    if (readFailed) store.setState(show(decodeSettings(stored)));
+    readFailed = false;
+    const change = unstored;
+    await storage.setItem(SETTINGS_KEY, amendSettings(stored, change));
+    if (unstored === change) unstored = null;
+  }
+
+  function apply(change: Partial<Settings>) {
+    unstored = { ...unstored, ...change };
+    store.setState(show(store.getState()));
+  }
+
+  function persist() {
+    clearTimeout(slideTimer);
+    slideTimer = undefined;
+    enqueue(write).catch(() => warn("settings.writeFailed"));
+  }
+
+  const store = createStore<SettingsState>()(() => ({
     values: DEFAULT_SETTINGS,
-    loaded: true,
-    update: (change) => set(({ values }) => ({ values: { ...values, ...change } })),
+    unreadable: [],
+    loaded: false,
+
+    update(change) {
+      apply(change);
+      persist();
+    },
+
+    slide(change) {
+      apply(change);
+      slideTimer ??= setTimeout(persist, SLIDE_WRITE_MS);
+    },
   }));
+
+  void enqueue(load);
+  return store;
 }

@@ -1,3 +1,73 @@
 import type { Phrases } from "./phrase";
 
-export const settings = {} as const satisfies Phrases;
+export const settings = {
+  "settings.appearance": { en: "Appearance", hi: "रूप-रंग" },
+  "settings.theme": { en: "Theme", hi: "थीम" },
+  "settings.theme.system": { en: "System", hi: "सिस्टम" },
+  "settings.theme.light": { en: "Light", hi: "हल्की" },
+  "settings.theme.dark": { en: "Dark", hi: "गहरी" },
+  "settings.language": { en: "Language", hi: "भाषा" },
+  "settings.language.system": { en: "As device", hi: "डिवाइस जैसी" },
+  // Each language is named in itself, so that its readers can find it.
+  "settings.language.en": { en: "English", hi: "English" },
+  "settings.language.hi": { en: "हिंदी", hi: "हिंदी" },
+  "settings.accent": { en: "Accent colour", hi: "मुख्य रंग" },
+  "settings.accent.teal": { en: "Teal", hi: "मोरपंखी" },
+  "settings.accent.green": { en: "Green", hi: "हरा" },
+  "settings.accent.olive": { en: "Olive", hi: "मेहंदी" },
+  "settings.accent.gold": { en: "Gold", hi: "सुनहरा" },
+  "settings.accent.saffron": { en: "Saffron", hi: "केसरिया" },
+  "settings.accent.vermilion": { en: "Vermilion", hi: "सिंदूरी" },
+  "settings.accent.rose": { en: "Rose", hi: "गुलाबी" },
+  "settings.accent.violet": { en: "Violet", hi: "बैंगनी" },
+  "settings.accent.indigo": { en: "Indigo", hi: "जामुनी" },
+  "settings.accent.blue": { en: "Blue", hi: "नीला" },
+  "settings.accent.sky": { en: "Sky", hi: "आसमानी" },
+  "settings.accent.slate": { en: "Slate", hi: "सलेटी" },
+  "settings.slider.h": { en: "Hue", hi: "रंगत" },
+  "settings.slider.s": { en: "Saturation", hi: "चटकपन" },
+  "settings.slider.l": { en: "Lightness", hi: "उजलापन" },
+  "settings.preview": { en: "Preview", hi: "झलक" },
+  "settings.clamped": {
+    en: "Lightness is adjusted where text would be hard to read.",
+    hi: "जहाँ पाठ पढ़ना कठिन हो, वहाँ उजलापन अपने-आप ठीक हो जाता है।",
+  },
+  "settings.historyLimit": { en: "History limit", hi: "इतिहास की सीमा" },
+  "settings.lowerTitle": { en: "Delete older conversions?", hi: "पुराने रूपांतरण मिटाएँ?" },
+  "settings.lowerMessage": {
+    en: "Only the newest {limit} will be kept. This cannot be undone.",
+    hi: "केवल सबसे नए {limit} रखे जाएँगे। बाकी को वापस नहीं लाया जा सकेगा।",
+  },
+  "settings.lowerConfirm": { en: "Delete older", hi: "पुराने मिटाएँ" },
+  "settings.autoSave": { en: "Auto-save history", hi: "इतिहास अपने-आप सहेजें" },
+  "settings.autoSaveHint": {
+    en: "When you copy, share, cast or pause for 3 seconds",
+    hi: "कॉपी, शेयर या कास्ट करने पर, या 3 सेकंड रुकने पर",
+  },
+  "settings.conversion": { en: "Conversion", hi: "रूपांतरण" },
+  "settings.defaultDirection": { en: "Default direction", hi: "शुरुआती दिशा" },
+  "settings.defaultVariant": { en: "Default variant", hi: "शुरुआती फ़ॉन्ट संस्करण" },
+  "settings.castPort": { en: "Cast port", hi: "कास्ट पोर्ट" },
+  "settings.castPortHint": {
+    en: "Used the next time you start Cast.",
+    hi: "अगली बार कास्ट शुरू करने पर लागू होगा।",
+  },
+  "settings.castPortInvalid": {
+    en: "Enter a number from {min} to {max}. The port is still {port}.",
+    hi: "{min} से {max} तक की संख्या लिखें। पोर्ट अभी {port} ही है।",
+  },
+  "settings.about": { en: "About", hi: "ऐप के बारे में" },
+  "settings.version": { en: "Version {version}", hi: "संस्करण {version}" },
+  "settings.moreFonts": {
+    en: "More legacy fonts are coming later. For now, only KrutiDev is supported.",
+    hi: "दूसरे पुराने फ़ॉन्ट आगे जोड़े जाएँगे। अभी केवल कृतिदेव बदला जा सकता है।",
+  },
+  "settings.readFailed": {
+    en: "Could not read your settings. Auto-save is off until you turn it on in Settings.",
+    hi: "आपकी सेटिंग पढ़ी नहीं जा सकी। जब तक आप सेटिंग में चालू न करें, इतिहास नहीं सहेजा जाएगा।",
+  },
+  "settings.writeFailed": {
+    en: "Could not save settings. The change lasts only until the app closes.",
+    hi: "सेटिंग सहेजी नहीं जा सकी। बदलाव ऐप बंद होने तक ही रहेगा।",
+  },
+} as const satisfies Phrases;
