@@ -58,3 +58,7 @@ export function paletteFor(scheme: Scheme, { h, s, l }: Hsl): Palette {
     }
   }
 }
+
+export function schemeOf({ page }: Palette): Scheme {
+  return page === GROUNDS.dark.page ? "dark" : "light";
+}

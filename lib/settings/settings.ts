@@ -45,6 +45,11 @@ export function accentOf(settings: Settings): Hsl {
   return preset ?? { h: settings.customHue, s: settings.customSat, l: settings.customLight };
 }
 
+/** The change that leaves the presets for a colour of the user's own. */
+export function customAccent({ h, s, l }: Hsl): Partial<Settings> {
+  return { accentPreset: null, customHue: h, customSat: s, customLight: l };
+}
+
 /** The port that `text` names, in Latin or Devanagari digits, or null. */
 export function portFrom(text: string): number | null {
   const digits = text.trim().replace(/[०-९]/g, (digit) => String("०१२३४५६७८९".indexOf(digit)));

@@ -149,6 +149,7 @@ export function createHistoryStore(needs: HistoryNeeds) {
     },
 
     async exceeds(count) {
+      if (count >= limit()) return false;
       await enqueue(archive.open);
       return archive.mostEntries() > count;
     },

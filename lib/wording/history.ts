@@ -24,8 +24,8 @@ export const history = {
     en: "Every saved conversion will be deleted. This cannot be undone.",
     hi: "सहेजे गए सभी रूपांतरण मिट जाएँगे। इन्हें वापस नहीं लाया जा सकेगा।",
   },
-  "history.source.voice": { en: "Dictated", hi: "बोला हुआ" },
-  "history.source.scan": { en: "Scanned", hi: "स्कैन किया हुआ" },
+  "history.saved": { en: "{count} saved", hi: "सहेजे गए: {count}" },
+  "history.found": { en: "{count} found", hi: "मिले: {count}" },
   "history.readFailed": {
     en: "Some saved conversions could not be read. They have not been deleted.",
     hi: "सहेजे गए कुछ रूपांतरण पढ़े नहीं जा सके। उन्हें मिटाया नहीं गया है।",

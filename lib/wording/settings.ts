@@ -28,6 +28,7 @@ export const settings = {
   "settings.slider.s": { en: "Saturation", hi: "चटकपन" },
   "settings.slider.l": { en: "Lightness", hi: "उजलापन" },
   "settings.preview": { en: "Preview", hi: "झलक" },
+  "settings.sample": { en: "नमस्ते दुनिया", hi: "नमस्ते दुनिया" },
   "settings.clamped": {
     en: "Lightness is adjusted where text would be hard to read.",
     hi: "जहाँ पाठ पढ़ना कठिन हो, वहाँ उजलापन अपने-आप ठीक हो जाता है।",

@@ -1,0 +1,64 @@
+import { router } from "expo-router";
+import { useRef } from "react";
+import { Pressable, View } from "react-native";
+
+import { useActions } from "@/components/hooks/stores";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Typography } from "@/components/ui/Typography";
+import { useLanguage, useSay } from "@/components/ui/wording";
+import { previewOf, type Entry } from "@/lib/history/entry";
+import { formatTime } from "@/lib/history/time";
+
+import { SwipeToDelete } from "./SwipeToDelete";
+
+export function HistoryRow({ entry }: { entry: Entry }) {
+  const say = useSay();
+  const language = useLanguage();
+  const { recall, remove } = useActions("history");
+  const preview = previewOf(entry.input);
+  const dragged = useRef(false);
+
+  function open() {
+    // A browser reports the end of a mouse drag as a click.
+    if (dragged.current) return;
+    recall(entry);
+    router.navigate("/");
+  }
+
+  return (
+    <SwipeToDelete
+      subject={entry.key}
+      onDragStart={() => (dragged.current = true)}
+      onDelete={() => remove(entry)}
+    >
+      <View
+        testID="history-row"
+        className="flex-row items-center rounded-xl border border-divider bg-card"
+      >
+        <Pressable
+          role="button"
+          accessibilityHint={say("history.loadHint")}
+          onPressIn={() => (dragged.current = false)}
+          onPress={open}
+          className="flex-1 select-none gap-0.5 py-2.5 pl-3 active:opacity-70"
+        >
+          <Typography strong size="caption" tone="accent">
+            {say(`direction.${entry.direction}`)} · {entry.variant}
+          </Typography>
+          <Typography mono={entry.direction === "k2u"}>{preview}</Typography>
+          <Typography size="caption" tone="quiet">
+            {formatTime(entry.createdAt, language)}
+          </Typography>
+        </Pressable>
+        <ActionButton
+          label={say("history.delete")}
+          accessibilityHint={preview}
+          icon="trash-outline"
+          look="quiet"
+          layout="icon"
+          onPress={() => remove(entry)}
+        />
+      </View>
+    </SwipeToDelete>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from "react";
+
+import { TextField } from "@/components/ui/TextField";
+import { Typography } from "@/components/ui/Typography";
+import { useSay } from "@/components/ui/wording";
+import { CAST_PORTS, portFrom } from "@/lib/settings/settings";
+
+import { Labelled } from "./parts";
+import { useSetting } from "./use-setting";
+
+/** A valid port is kept as it is typed, since a number pad has no key that ends the editing. */
+export function CastPortField() {
+  const say = useSay();
+  const { value, onChange } = useSetting("castPort");
+  const [edit, setEdit] = useState<{ text: string; before: number } | null>(null);
+  const invalid = edit !== null && portFrom(edit.text) === null;
+
+  function type(text: string) {
+    const before = edit?.before ?? value;
+    setEdit({ text, before });
+    // On the way to 99999 the field holds 9999, which the user did not mean.
+    const port = portFrom(text) ?? before;
+    if (port !== value) onChange(port);
+  }
+
+  return (
+    <Labelled label={say("settings.castPort")}>
+      <TextField
+        label={say("settings.castPort")}
+        inputMode="numeric"
+        aria-invalid={invalid}
+        className={invalid ? "border-danger" : undefined}
+        value={edit?.text ?? String(value)}
+        onChangeText={type}
+        onBlur={() => invalid || setEdit(null)}
+      />
+      <Typography role="status" size="caption" tone={invalid ? "danger" : "quiet"}>
+        {invalid
+          ? say("settings.castPortInvalid", { ...CAST_PORTS, port: value })
+          : say("settings.castPortHint")}
+      </Typography>
+    </Labelled>
+  );
+}
