@@ -1,18 +1,82 @@
+/** Where a text may be cut: into blocks for conversion, and at the length limit. */
+import { glyphsFor, Role } from "./glyphs";
+import { HALANT, isDependent, Sign } from "./syllable";
 import type { Direction } from "./types";
 
-/** The largest offset up to `limit` at a word boundary, else at a syllable boundary. */
-export function safeCut(text: string, limit: number, _direction: Direction): number {
+const SHORTEST_BLOCK = 600;
+const LONGEST_BLOCK = 1400;
+/** A run that has no syllable boundary this near is not text, and is cut anywhere. */
+const LONGEST_SYLLABLE = 32;
+
+/** What a block may end with, best first. Inside a line, that is a sentence end, then a space. */
+const SENTENCE_ENDS: Record<Direction, readonly string[]> = {
+  k2u: ["A ", ". ", " "],
+  u2k: ["। ", ". ", " "],
+};
+
+/** Combining marks, joiners, variation selectors and the second half of a surrogate pair. */
+const CONTINUES = /[\u0300-\u036f\u200c\u200d\ufe00-\ufe0f\udc00-\udfff]/;
+const SPACE = /\s/;
+
+function beginsSyllable(text: string, at: number, direction: Direction): boolean {
+  const before = text[at - 1]!;
+  if (CONTINUES.test(text[at]!) || isDependent(text.charCodeAt(at))) return false;
+  if (before === HALANT || before === "\u200d" || before === "\u200c") return false;
+  if (direction === "u2k") return true;
+
+  const glyphs = glyphsFor("010");
+  const role = glyphs[text.charCodeAt(at)]?.role;
+  if (role === Role.sign || role === Role.nukta || role === Role.subjoined) return false;
+  const last = glyphs[text.charCodeAt(at - 1)];
+  return !last || !(last.role === Role.half || last.signs & (Sign.shortI | Sign.halant));
+}
+
+const splitsCharacter = (text: string, at: number) =>
+  /\r\n|[\ud800-\udbff][\udc00-\udfff]/.test(text.slice(at - 1, at + 1));
+
+/** The largest offset up to `limit` at a word boundary, or failing that a syllable boundary. */
+export function safeCut(text: string, limit: number, direction: Direction): number {
   if (text.length <= limit) return text.length;
+  if (limit <= 0) return 0;
   for (let at = limit; at > 0; at--) {
-    if (text[at - 1] === "\r" && text[at] === "\n") continue;
-    if (/\s/.test(text[at - 1]! + text[at]!)) return at;
+    if ((SPACE.test(text[at - 1]!) || SPACE.test(text[at]!)) && !splitsCharacter(text, at))
+      return at;
   }
-  return /[\udc00-\udfff]/.test(text[limit]!) ? limit - 1 : limit;
+  for (let at = limit; at > Math.max(0, limit - LONGEST_SYLLABLE); at--) {
+    if (beginsSyllable(text, at, direction) && !splitsCharacter(text, at)) return at;
+  }
+  return splitsCharacter(text, limit) ? limit - 1 : limit;
+}
+
+/**
+ * The end of the longest piece that `ending` closes in the second part of a block, or 0.
+ * Going by the text rather than by distance keeps later cuts in place when the text is edited.
+ */
+function longestPiece(window: string, ending: string, allows: (at: number) => boolean): number {
+  let best = 0;
+  let bestLength = 0;
+  let from = window.lastIndexOf(ending, SHORTEST_BLOCK);
+  for (let at; (at = window.indexOf(ending, from + 1)) >= 0; from = at) {
+    if (at - from < bestLength || !allows(at + ending.length)) continue;
+    best = at + ending.length;
+    bestLength = at - from;
+  }
+  return best;
 }
 
 /** Where the block that begins at `start` ends. */
 export function blockEnd(text: string, start: number, direction: Direction): number {
-  const window = text.slice(start, start + 1201);
-  if (window.length <= 1200) return text.length;
-  return start + (window.lastIndexOf("\n") + 1 || safeCut(window, 1200, direction));
+  if (text.length - start <= LONGEST_BLOCK) return text.length;
+  const window = text.slice(start, start + LONGEST_BLOCK);
+  const lineEnd = longestPiece(window, "\n", () => true) || window.lastIndexOf("\n") + 1;
+  if (lineEnd) return start + lineEnd;
+
+  // Not after the English word "A", nor at a stray space before a sign.
+  const allows = (at: number) =>
+    window[at - 3] !== " " && beginsSyllable(text, start + at, direction);
+  for (const ending of SENTENCE_ENDS[direction]) {
+    const end = longestPiece(window, ending, allows);
+    if (end) return start + end;
+  }
+  return start + safeCut(text.slice(start, start + LONGEST_BLOCK + 1), LONGEST_BLOCK, direction);
 }

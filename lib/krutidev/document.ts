@@ -1,64 +1,162 @@
+/**
+ * A document is cut into blocks, which are converted on their own and then put together.
+ * `convert` is the live converter with no earlier result to reuse, so the two cannot disagree.
+ */
+import { addTally, emptyTally, shifted, type ConvertedBlock } from "./block";
+import { choicesWithin, sameChoices } from "./choices";
 import { blockEnd } from "./cuts";
-import { glyphsFor } from "./glyphs";
-import { readKeys } from "./read-keys";
-import type { Block, Conversion, ConvertOptions, LiveConverter, Stretch } from "./types";
-import { spellingsFor, writeKeys } from "./write-keys";
+import { applyHabit, habitOf } from "./sibilants";
+import { suspicionOf } from "./suspicion";
+import { toKruti } from "./to-kruti";
+import { toUnicode } from "./to-unicode";
+import type {
+  Block,
+  Choice,
+  Conversion,
+  ConvertOptions,
+  LiveConversion,
+  LiveConverter,
+  Stretch,
+  Variant,
+} from "./types";
 
-function convertBlock(source: string, start: number, options: ConvertOptions) {
+/** A step stops taking new blocks once it has converted this many characters. */
+const STEP_SIZE = 2400;
+const MOST_UNDRAWABLE = 12;
+
+/** All that a block's conversion depends on. */
+interface Job {
+  source: string;
+  settings: string;
+  choices: readonly Choice[];
+}
+
+interface Piece extends Job {
+  converted: ConvertedBlock;
+  /** As last handed out. */
+  block: Block;
+}
+
+function cutIntoJobs(text: string, options: ConvertOptions): Job[] {
   const { direction, variant, keepEnglish = true, choices = [] } = options;
-  const kept: Stretch[] = [];
-  let shift = 0;
-  const output = source.replace(/\S+/g, (word, at: number) => {
-    const reading = direction === "k2u" ? readKeys(word, glyphsFor(variant)) : null;
-    const choice = choices.find((it) => it.start <= start + at && start + at < it.end);
-    const keep = reading
-      ? (choice?.keep ?? (keepEnglish && reading.faults > 0 && word.length > 2))
-      : /[a-z]/i.test(word);
-    const text = keep ? word : (reading?.text ?? writeKeys(word, spellingsFor(variant)));
-    const end = at + word.length;
-    if (keep) kept.push({ start: at, end, outputStart: at + shift, outputEnd: end + shift });
-    shift += text.length - word.length;
-    return text;
+  const settings = `${direction} ${variant} ${keepEnglish}`;
+  const jobs: Job[] = [];
+  for (let start = 0, end; start < text.length; start = end) {
+    end = blockEnd(text, start, direction);
+    jobs.push({
+      source: text.slice(start, end),
+      settings,
+      choices: choicesWithin(choices, start, end),
+    });
+  }
+  return jobs;
+}
+
+function convertJob({ source, choices }: Job, options: ConvertOptions): ConvertedBlock {
+  const { direction, variant, keepEnglish = true } = options;
+  return direction === "k2u"
+    ? toUnicode(source, variant, keepEnglish, choices)
+    : toKruti(source, variant);
+}
+
+function isSameJob(a: Job, b: Job): boolean {
+  return a.source === b.source && a.settings === b.settings && sameChoices(a.choices, b.choices);
+}
+
+/** The earlier piece that each job takes over: paired from the end after an edit, else the start. */
+function predecessors(jobs: readonly Job[], earlier: readonly Piece[]): (Piece | undefined)[] {
+  const most = Math.min(jobs.length, earlier.length);
+  const added = jobs.length - earlier.length;
+  let before = 0;
+  while (before < most && jobs[before]!.source === earlier[before]!.source) before++;
+  let end = earlier.length;
+  while (
+    earlier.length - end < most - before &&
+    jobs[end + added - 1]!.source === earlier[end - 1]!.source
+  )
+    end--;
+  return jobs.map((_, at) => {
+    if (at >= end + added) return earlier[at - added];
+    return at < end ? earlier[at] : undefined;
   });
-  return { inputLength: source.length, output, kept };
+}
+
+function putTogether(pieces: readonly Piece[], variant: Variant): LiveConversion {
+  const tally = emptyTally();
+  for (const { converted } of pieces) addTally(tally, converted.tally);
+  const habit = habitOf(tally, variant);
+
+  const kept: Stretch[] = [];
+  const undrawable = new Set<string>();
+  let start = 0;
+  let outputStart = 0;
+  const blocks = pieces.map((piece) => {
+    const { converted } = piece;
+    const output = applyHabit(converted.output, converted.doubts, habit);
+    if (output !== piece.block.output) piece.block = { ...piece.block, output };
+    for (const stretch of converted.kept) kept.push(shifted(stretch, start, outputStart));
+    for (const name of converted.undrawable)
+      if (undrawable.size < MOST_UNDRAWABLE) undrawable.add(name);
+    start += piece.source.length;
+    outputStart += output.length;
+    return piece.block;
+  });
+  const output = blocks.map((block) => block.output).join("");
+  return { output, kept, undrawable: [...undrawable], suspicion: suspicionOf(tally), blocks };
 }
 
 export function createLiveConverter(): LiveConverter {
-  let text = "";
-  let options: ConvertOptions = { direction: "k2u", variant: "010" };
-  return {
-    begin(nextText, nextOptions) {
-      text = nextText;
-      options = nextOptions;
-    },
-    step() {
-      const blocks: Block[] = [];
-      const kept: Stretch[] = [];
-      let output = "";
-      for (let start = 0; start < text.length;) {
-        const end = blockEnd(text, start, options.direction);
-        const block = convertBlock(text.slice(start, end), start, options);
-        for (const it of block.kept) {
-          kept.push({
-            start: start + it.start,
-            end: start + it.end,
-            outputStart: output.length + it.outputStart,
-            outputEnd: output.length + it.outputEnd,
-          });
-        }
-        blocks.push({ id: blocks.length, ...block });
-        output += block.output;
-        start = end;
+  let finished: readonly Piece[] = [];
+  let nextId = 0;
+
+  /** Yields between slices. */
+  function* work(text: string, options: ConvertOptions): Generator<null, LiveConversion> {
+    const jobs = cutIntoJobs(text, options);
+    const earlier = predecessors(jobs, finished);
+    const pieces: Piece[] = [];
+    let spent = 0;
+    for (const job of jobs) {
+      const before = earlier[pieces.length];
+      if (before && isSameJob(before, job)) {
+        pieces.push(before);
+        continue;
       }
-      const undrawable = options.direction === "u2k" && kept.length > 0 ? ["A–Z"] : [];
-      return { output, kept, undrawable, suspicion: null, blocks };
+      if (spent >= STEP_SIZE) {
+        yield null;
+        spent = 0;
+      }
+      spent += job.source.length;
+      const converted = convertJob(job, options);
+      const { output, kept } = converted;
+      const block = {
+        id: before?.block.id ?? nextId++,
+        inputLength: job.source.length,
+        output,
+        kept,
+      };
+      pieces.push({ ...job, converted, block });
+    }
+    finished = pieces;
+    return putTogether(pieces, options.variant);
+  }
+
+  let running = work("", { direction: "k2u", variant: "010" });
+  let result: LiveConversion | null = null;
+  return {
+    begin(text, options) {
+      running = work(text, options);
+      result = null;
     },
+    step: () => (result ??= running.next().value),
   };
 }
 
 export function convert(text: string, options: ConvertOptions): Conversion {
   const converter = createLiveConverter();
   converter.begin(text, options);
-  const { output, kept, undrawable, suspicion } = converter.step()!;
+  let result: LiveConversion | null;
+  do result = converter.step();
+  while (!result);
+  const { output, kept, undrawable, suspicion } = result;
   return { output, kept, undrawable, suspicion };
 }

@@ -1,6 +1,7 @@
-import { entriesFor, MAPPING, type VariantEntry } from "./mapping";
+import { entriesFor, type VariantEntry } from "./mapping";
 import { memoize } from "./memo";
 import { HALANT, NUKTA, REPH, Sign, signBits } from "./syllable";
+import { INVISIBLES } from "./text";
 import type { Variant } from "./types";
 
 /** The part that a key plays in a syllable. */
@@ -19,13 +20,32 @@ export const Role = {
   nukta: 6,
   /** Digits and punctuation. */
   symbol: 7,
+  /** Has no picture, so it does not end a syllable. */
+  invisible: 8,
 } as const;
+
+/** Bits for keys that the syllable grammar cannot settle alone. */
+export const Note = {
+  /** A curly quote, which is श् or ष्. */
+  sibilant: 1,
+  /** Punctuation that depends on its place in the word. */
+  punctuation: 2,
+  /** A digit or other key that numbers and list markers are made of. */
+  figure: 4,
+  /** No key of the font. */
+  foreign: 8,
+} as const;
+
+/** Noncharacters that hold a curly quote's place until spelling decides its letter. */
+export const SINGLE_QUOTE_LETTER = "\ufdd0";
+export const DOUBLE_QUOTE_LETTER = "\ufdd1";
 
 export interface Glyph {
   role: (typeof Role)[keyof typeof Role];
   /** What it adds to the cluster, without a final halant. */
   letters: string;
   signs: number;
+  notes: number;
 }
 
 /** What each key draws, by character code. */
@@ -35,7 +55,7 @@ export type Glyphs = readonly (Glyph | undefined)[];
 const WINDOWS_1252 = "€\x81‚ƒ„…†‡ˆ‰Š‹Œ\x8dŽ\x8f\x90‘’“”•–—˜™š›œ\x9džŸ";
 const CODES = 0x2220;
 
-function describe({ unicode, category }: Omit<VariantEntry, "id">): Glyph {
+function describe({ unicode, category }: VariantEntry): Omit<Glyph, "notes"> {
   if (unicode === NUKTA) return { role: Role.nukta, letters: NUKTA, signs: 0 };
   if (category === "symbol" || category === "digit" || unicode === "ः") {
     return { role: Role.symbol, letters: unicode, signs: 0 };
@@ -55,15 +75,30 @@ function describe({ unicode, category }: Omit<VariantEntry, "id">): Glyph {
     : { role: Role.letter, letters, signs };
 }
 
+function glyphOf(entry: VariantEntry): Glyph {
+  const { role, letters, signs } = describe(entry);
+  const key = entry.kruti;
+  if ("‘’“”".includes(key)) {
+    const standIn = "‘’".includes(key) ? SINGLE_QUOTE_LETTER : DOUBLE_QUOTE_LETTER;
+    return { role, letters: standIn, signs, notes: Note.sibilant };
+  }
+  if ("%AßÞ".includes(key)) return { role, letters, signs, notes: Note.punctuation };
+  const isFigure = entry.category === "digit" || key === "(";
+  return { role, letters, signs, notes: isFigure ? Note.figure : 0 };
+}
+
 /** Sequences of several keys need no entry: the syllable grammar builds them from these. */
 export const glyphsFor = memoize((variant: Variant): Glyphs => {
   const glyphs = new Array<Glyph | undefined>(CODES).fill(undefined);
   // A key that the variant has no use for keeps its meaning from 010.
-  for (const entry of [...entriesFor(variant), ...MAPPING]) {
-    if (entry.kruti.length === 1) glyphs[entry.kruti.charCodeAt(0)] ??= describe(entry);
+  for (const entry of [...entriesFor(variant), ...entriesFor("010")]) {
+    if (entry.kruti.length === 1) glyphs[entry.kruti.charCodeAt(0)] ??= glyphOf(entry);
   }
   for (let byte = 0; byte < WINDOWS_1252.length; byte++) {
     glyphs[0x80 + byte] = glyphs[WINDOWS_1252.charCodeAt(byte)];
+  }
+  for (const letters of INVISIBLES) {
+    glyphs[letters.charCodeAt(0)] ??= { role: Role.invisible, letters, signs: 0, notes: 0 };
   }
   return glyphs;
 });

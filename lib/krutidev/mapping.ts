@@ -4,7 +4,7 @@ import type { MappingEntry, Variant } from "./types";
 
 export type VariantEntry = Pick<MappingEntry, "id" | "kruti" | "unicode" | "category">;
 
-export const MAPPING = rows as readonly MappingEntry[];
+const MAPPING = rows as readonly MappingEntry[];
 
 /** The table as one variant draws it, with the spelling that typists prefer first. */
 export const entriesFor = memoize((variant: Variant): readonly VariantEntry[] => {

@@ -1,10 +1,12 @@
-import { Role, type Glyphs } from "./glyphs";
+import { Note, Role, type Glyphs } from "./glyphs";
 import { HALANT, MATRAS, NUKTA, RAKAR, REPH, Sign, spellSigns } from "./syllable";
 
 export interface Reading {
   text: string;
-  /** How often the keys break the syllable grammar. Hindi has few faults, English many. */
+  /** Syllables that break the grammar: signs with no letter, or a half form left unfinished. */
   faults: number;
+  /** The `Note` bits of all its keys. */
+  notes: number;
 }
 
 /** The vowels that the font builds from another vowel and a sign. */
@@ -19,94 +21,104 @@ const BUILT_VOWELS = new Map([
 ]);
 
 // Plain constants, since Hermes pays for every property that it reads in the loop below.
-const { letter: LETTER, sign: SIGN, half: HALF, leadingSign: LEADING, vowel: VOWEL } = Role;
+const { letter: LETTER, sign: SIGN, half: HALF, leadingSign: LEADING, symbol: SYMBOL } = Role;
 const { stem: STEM, halant: VISIBLE_HALANT, reph: HAS_REPH } = Sign;
 const TRAILING_MATRAS = MATRAS & ~Sign.shortI;
+const NOTHING = -1;
 
-const spelled: (string | undefined)[] = new Array(HAS_REPH).fill(undefined);
-const signsText = (signs: number) => (spelled[signs] ??= spellSigns(signs));
+const spelledSigns = new Array<string | undefined>(HAS_REPH).fill(undefined);
 
 /** Reads KrutiDev keys as Unicode in one pass, a syllable at a time. */
 export function readKeys(keys: string, glyphs: Glyphs): Reading {
   let text = "";
   let faults = 0;
-  // The syllable being built, and the role of the glyph that last gave it a letter.
+  let notes = 0;
+  // The syllable being built. `base` is the role of the glyph that the next sign would sit on.
   let cluster = "";
   let signs = 0;
-  let base: number = SIGN;
+  let base: number = NOTHING;
+  let invisibles = "";
 
-  const length = keys.length;
-  for (let at = 0; at <= length; at++) {
-    const glyph = at < length ? glyphs[keys.charCodeAt(at)] : undefined;
-    const role = glyph === undefined ? Role.symbol : glyph.role;
+  for (let at = 0, end = keys.length; at <= end; at++) {
+    const glyph = at < end ? glyphs[keys.charCodeAt(at)] : undefined;
+    const role = glyph === undefined ? SYMBOL : glyph.role;
 
     // 1. Keys that add to the syllable.
-    if (glyph !== undefined) {
-      if (role === SIGN) {
-        let added = glyph.signs;
-        if (base === HALF && added & STEM) {
-          base = LETTER;
-          added ^= STEM;
-        }
-        signs |= added;
+    if (role === SIGN) {
+      let added = glyph!.signs;
+      if (base === HALF && added & STEM) {
+        base = LETTER;
+        added ^= STEM;
+      } else if (base === NOTHING) base = SIGN;
+      signs |= added;
+      continue;
+    }
+    if (role === LETTER || role === HALF) {
+      if (role === HALF) notes |= glyph!.notes;
+      const joins = base === LETTER ? signs & VISIBLE_HALANT : base === HALF || base === LEADING;
+      if (joins && !(signs & TRAILING_MATRAS)) {
+        cluster += base === LEADING ? glyph!.letters : HALANT + glyph!.letters;
+        signs = (signs & ~VISIBLE_HALANT) | glyph!.signs;
+        base = role;
         continue;
       }
-      if (role === LETTER || role === HALF) {
-        const joins = base === HALF || (signs & VISIBLE_HALANT && base === LETTER);
-        if (
-          cluster === ""
-            ? !(signs & TRAILING_MATRAS) && (signs === 0 || base === LEADING)
-            : joins && !(signs & TRAILING_MATRAS)
-        ) {
-          cluster = cluster === "" ? glyph.letters : cluster + HALANT + glyph.letters;
-          signs = (signs & ~VISIBLE_HALANT) | glyph.signs;
-          base = role;
-          continue;
-        }
-      } else if (role === Role.subjoined || role === Role.nukta) {
-        if (base !== LETTER && base !== HALF) faults++;
-        cluster = role === Role.nukta ? withNukta(cluster) : withSubjoined(cluster, glyph.letters);
-        if (glyph.signs) base = HALF;
-        continue;
-      } else if (role === LEADING && base === LEADING) {
-        signs |= glyph.signs;
-        continue;
-      }
+    } else if (role === SYMBOL) {
+      if (at < end) notes |= glyph === undefined ? Note.foreign : glyph.notes;
+    } else if (role === LEADING && base === LEADING) {
+      signs |= glyph!.signs;
+      continue;
+    } else if (role === Role.invisible) {
+      invisibles += glyph!.letters;
+      continue;
+    } else if (role === Role.subjoined || role === Role.nukta) {
+      cluster = role === Role.nukta ? withNukta(cluster) : withSubjoined(cluster, glyph!.letters);
+      if (base !== LETTER && base !== HALF) base = SIGN;
+      else if (glyph!.signs) base = HALF;
+      continue;
     }
 
     // 2. Any other key ends it.
-    if (base === LETTER && signs === 0) {
-      text += cluster;
-    } else if (base === VOWEL) {
-      text += spellVowel(cluster, signs);
-    } else if (signs !== 0 || cluster !== "") {
-      if (base !== LETTER) faults++;
-      if (base === HALF && !(signs & TRAILING_MATRAS)) signs |= VISIBLE_HALANT;
-      text += (signs & HAS_REPH ? REPH + cluster : cluster) + signsText(signs & ~HAS_REPH);
+    if (base === LETTER && signs < HAS_REPH) {
+      text += signs === 0 ? cluster : cluster + (spelledSigns[signs] ?? signsText(signs));
+    } else if (base !== NOTHING) {
+      if (base !== LETTER && base !== Role.vowel) faults++;
+      text += spellSyllable(cluster, signs, base);
+    }
+    if (invisibles !== "") {
+      text += invisibles;
+      invisibles = "";
     }
 
     // 3. And begins the next.
-    if (glyph !== undefined && role !== Role.symbol) {
-      cluster = glyph.letters;
-      signs = glyph.signs;
+    if (role !== SYMBOL) {
+      cluster = glyph!.letters;
+      signs = glyph!.signs;
       base = role;
-    } else if (at < length) {
+    } else if (at < end) {
       text += glyph === undefined ? keys[at] : glyph.letters;
       cluster = "";
       signs = 0;
-      base = SIGN;
+      base = NOTHING;
     }
   }
-  return { text, faults };
+  return { text, faults, notes };
 }
 
-function spellVowel(vowel: string, signs: number): string {
-  if (signs === 0) return vowel;
-  const tail = signsText(signs & ~HAS_REPH);
+function signsText(signs: number): string {
+  const withoutReph = signs & ~HAS_REPH;
+  return (spelledSigns[withoutReph] ??= spellSigns(withoutReph));
+}
+
+function spellSyllable(cluster: string, signs: number, base: number): string {
+  const reph = signs & HAS_REPH ? REPH : "";
+  // A matra shows that a half form was meant as the full letter.
+  const staysHalf = base === HALF && !(signs & TRAILING_MATRAS);
+  const tail = signsText(staysHalf ? signs | VISIBLE_HALANT : signs);
+  if (base !== Role.vowel) return reph + cluster + tail;
   // The hook of ई is the reph's picture.
-  if (signs & HAS_REPH && (vowel === "इ" || vowel === "ई")) return "ई" + tail;
-  const built = BUILT_VOWELS.get(vowel + tail.charAt(0));
-  return (signs & HAS_REPH ? REPH : "") + (built ? built + tail.slice(1) : vowel + tail);
+  if (reph && (cluster === "इ" || cluster === "ई")) return "ई" + tail;
+  const built = tail && BUILT_VOWELS.get(cluster + tail[0]);
+  return reph + (built ? built + tail.slice(1) : cluster + tail);
 }
 
 function withSubjoined(cluster: string, letters: string): string {
@@ -117,6 +129,7 @@ function withSubjoined(cluster: string, letters: string): string {
 function withNukta(cluster: string): string {
   const rakar = cluster.endsWith(RAKAR) ? RAKAR : "";
   const letters = cluster.slice(0, cluster.length - rakar.length);
-  if (letters.normalize("NFD").endsWith(NUKTA)) return cluster;
-  return (letters + NUKTA).normalize("NFC") + rakar;
+  const last = letters.slice(-1);
+  if (last.normalize("NFD").endsWith(NUKTA)) return cluster;
+  return letters.slice(0, -1) + (last + NUKTA).normalize("NFC") + rakar;
 }

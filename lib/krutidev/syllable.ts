@@ -36,7 +36,6 @@ export const Sign = {
 } as const;
 
 export const MATRAS = Sign.halant - 1;
-export const NASALS = Sign.anusvara | Sign.candrabindu;
 
 /** Each sign with the pictures that make it up, in Unicode order, compound ones first. */
 const SIGNS: readonly (readonly [string, number])[] = [
@@ -83,8 +82,9 @@ export function spellSigns(signs: number): string {
   return text;
 }
 
+/** In NFC text, where क़ and its kind are two characters. */
 export function isConsonant(code: number): boolean {
-  return (code >= 0x915 && code <= 0x939) || (code >= 0x958 && code <= 0x95f);
+  return code >= 0x915 && code <= 0x939;
 }
 
 /** Whether a character belongs to the letter before it. */

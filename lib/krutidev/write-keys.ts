@@ -1,83 +1,145 @@
 import { entriesFor } from "./mapping";
-import { memoize } from "./memo";
-import { HALANT, isConsonant, NUKTA, RAKAR, REPH } from "./syllable";
+import { memoize, memoizeWords } from "./memo";
+import { HALANT, isConsonant, RAKAR } from "./syllable";
 import type { Variant } from "./types";
 
-/** The keys that a variant's typists use for each piece of Unicode. */
-export type Spellings = ReadonlyMap<string, string>;
-
-/** Marks that the font lacks, and the nearest that it has. */
-const STAND_INS = { "–": "-", "—": "-", "‐": "-", "‑": "-", "−": "-", "…": "..." };
-/** These have no stem, so the rakar is a caret beneath them. */
-const ROUND_LETTERS = /[टठडढछ]़?$/;
-/** The most letters that one entry of the table holds (स्त्र). */
-const LONGEST_CONJUNCT = 3;
-
-export const spellingsFor = memoize((variant: Variant): Spellings => {
-  const spellings = new Map<string, string>();
-  for (const { unicode, kruti } of entriesFor(variant)) {
-    if (!spellings.has(unicode)) spellings.set(unicode, kruti);
-  }
-  for (const [mark, nearest] of Object.entries(STAND_INS)) {
-    spellings.set(mark, [...nearest].map((char) => spellings.get(char)).join(""));
-  }
-  return spellings;
-});
-
-function spellLetter(letter: string, half: boolean, spellings: Spellings): string | undefined {
-  const halfForm = half ? spellings.get(letter + HALANT) : undefined;
-  if (halfForm) return halfForm;
-  const full = spellings.get(letter);
-  return full && (half ? full + "~" : full);
+/** The keys that a variant's typists use. */
+export interface Keyboard {
+  /** For single characters, by code. */
+  chars: readonly (string | undefined)[];
+  /** For any piece of Unicode in the table. */
+  pieces: ReadonlyMap<string, string>;
+  cluster: (letters: string) => string;
+  /** ॉ as one key. Typed as stem and candra, it would pass for ाँ under an anusvara. */
+  wholeCandraO: string | undefined;
 }
 
-function spellCluster(cluster: string, spellings: Spellings): string {
-  const letters = cluster.normalize("NFD").split(HALANT);
+/** Marks that the font lacks, and the nearest that it has. */
+const NEAREST = { "–": "-", "—": "-", "‐": "-", "‑": "-", "−": "-", "…": "..." };
+/** These have no stem, so their rakar is a caret beneath them. */
+const ROUND_LETTERS = "टठडढछ";
+/** The most letters that one entry of the table holds (स्त्र). */
+const LONGEST_CONJUNCT = 3;
+const CODES = 0x2220;
+
+export const keyboardFor = memoize((variant: Variant): Keyboard => {
+  const pieces = new Map<string, string>();
+  for (const { unicode, kruti } of entriesFor(variant)) {
+    if (!pieces.has(unicode)) pieces.set(unicode, kruti);
+  }
+  for (const [mark, nearest] of Object.entries(NEAREST)) {
+    if (!pieces.has(mark)) pieces.set(mark, [...nearest].map((char) => pieces.get(char)).join(""));
+  }
+  // Fonts without Latin digits draw Devanagari ones from the same keys.
+  for (const digit of "0123456789") pieces.set(digit, digit);
+
+  const chars = new Array<string | undefined>(CODES).fill(undefined);
+  pieces.forEach((keys, unicode) => {
+    if (unicode.length === 1) chars[unicode.charCodeAt(0)] = keys;
+  });
+  const cluster = memoizeWords((letters) => spellCluster(letters, pieces));
+  const whole = entriesFor(variant).find((it) => it.unicode === "ॉ" && it.kruti.length === 1);
+  return { chars, pieces, cluster, wholeCandraO: whole?.kruti };
+});
+
+/** Longest match from the right, since the last letters are the ones drawn in full. */
+function spellCluster(cluster: string, pieces: Keyboard["pieces"]): string {
+  const letters = cluster.normalize("NFC").split(HALANT);
   let keys = "";
-  let tail = "";
+  let rakar = "";
   for (let end = letters.length; end > 0;) {
-    const half = keys !== "" && tail === "";
+    const half = keys !== "" && rakar === "";
     let size = Math.min(LONGEST_CONJUNCT, end);
     let piece: string | undefined;
-    for (; size > 1; size--) {
-      piece = spellLetter(letters.slice(end - size, end).join(HALANT), half, spellings);
+    while (size > 1) {
+      piece = spellPiece(letters.slice(end - size, end).join(HALANT), half, pieces);
       if (piece) break;
+      size--;
     }
-    const letter = letters[end - 1]!;
-    if (!piece && HALANT + letter === RAKAR && end > 1 && !tail) {
-      tail = (ROUND_LETTERS.test(letters[end - 2]!) ? "ª" : "z") + (half ? "~" : "");
-      end--;
+    end -= size;
+    const letter = letters[end]!;
+    if (!piece && !rakar && end > 0 && HALANT + letter === RAKAR) {
+      rakar = (ROUND_LETTERS.includes(letters[end - 1]![0]!) ? "ª" : "z") + (half ? "~" : "");
       continue;
     }
-    piece ??= spellLetter(letter[0]!, half, spellings)! + (letter.includes(NUKTA) ? "+" : "");
-    keys = piece + tail + keys;
-    tail = "";
-    end -= size;
+    keys = (piece ?? spellLetter(letter, half, pieces)) + rakar + keys;
+    rakar = "";
   }
   return keys;
 }
 
-/** Writes Unicode as KrutiDev keys in one pass, a syllable at a time. */
-export function writeKeys(text: string, spellings: Spellings): string {
+function spellPiece(unicode: string, half: boolean, pieces: Keyboard["pieces"]) {
+  const full = pieces.get(unicode);
+  return half ? (pieces.get(unicode + HALANT) ?? (full && full + "~")) : full;
+}
+
+function spellLetter(letter: string, half: boolean, pieces: Keyboard["pieces"]): string {
+  if (letter.length === 1) {
+    const listed = spellPiece(letter, half, pieces);
+    if (listed) return listed;
+  }
+  // A letter with a nukta, which goes before a visible halant.
+  return spellPiece(letter.normalize("NFD")[0]!, half, pieces)!.replace(/~?$/, "+$&");
+}
+
+const RA = 0x930;
+const NUKTA_CODE = 0x93c;
+const HALANT_CODE = 0x94d;
+const FIRST_MATRA = 0x93e;
+const SHORT_I = 0x93f;
+const SHORT_U = 0x941;
+const SHORT_R = 0x943;
+const CANDRA_O = 0x949;
+const ANUSVARA = 0x902;
+
+/**
+ * Writes NFC text as KrutiDev keys in one pass, a syllable at a time.
+ * Returns `undefined` if the font cannot draw some character of it.
+ */
+export function writeKeys(text: string, keyboard: Keyboard): string | undefined {
+  const chars = keyboard.chars;
+  const end = text.length;
   let keys = "";
-  for (let at = 0; at < text.length;) {
-    if (!isConsonant(text.charCodeAt(at))) {
-      keys += spellings.get(text[at]!) ?? text[at];
-      at++;
+  let at = 0;
+  let code = text.charCodeAt(0);
+  while (at < end) {
+    // 1. Vowels, nasal signs, digits and punctuation stand in the same order in both.
+    if (code < 0x915 || code > 0x939) {
+      const key = chars[code];
+      if (key === undefined) return undefined;
+      keys += key;
+      code = text.charCodeAt(++at);
       continue;
     }
-    const reph = text.startsWith(REPH, at) && isConsonant(text.charCodeAt(at + 2));
-    const start = reph ? at + 2 : at;
-    for (at = start + 1; ; at += 2) {
-      if (text[at] === NUKTA) at++;
-      if (text[at] !== HALANT || !isConsonant(text.charCodeAt(at + 1))) break;
+
+    // 2. The cluster, less a reph at its head.
+    let start = at;
+    const first = code;
+    let body = chars[code];
+    let reph = false;
+    code = text.charCodeAt(++at);
+    if (code === HALANT_CODE || code === NUKTA_CODE || body === undefined) {
+      reph = first === RA && code === HALANT_CODE && isConsonant(text.charCodeAt(at + 1));
+      if (reph) start += 2;
+      for (; ; code = text.charCodeAt((at += 2))) {
+        if (code === NUKTA_CODE) code = text.charCodeAt(++at);
+        if (code !== HALANT_CODE || !isConsonant(text.charCodeAt(at + 1))) break;
+      }
+      body = keyboard.cluster(text.slice(start, at));
     }
-    const cluster = text.slice(start, at);
-    const matra = /[ा-ौ]/.test(text.charAt(at)) ? text[at++]! : "";
-    const body = spellCluster(cluster, spellings);
-    const sign = spellings.get(matra) ?? matra;
-    keys += matra === "ि" ? sign + body : (spellings.get(cluster + matra) ?? body + sign);
-    if (reph) keys += "Z";
+
+    // 3. Its matra: the short i goes first, and a few share one key with their letter (रु, हृ).
+    if (code >= FIRST_MATRA && code < HALANT_CODE) {
+      const matra = code;
+      const sign = chars[matra];
+      if (sign === undefined) return undefined;
+      code = text.charCodeAt(++at);
+      if (matra === SHORT_I) body = sign + body;
+      else if (matra === CANDRA_O && code === ANUSVARA) body += keyboard.wholeCandraO ?? sign;
+      else if (matra < SHORT_U || matra > SHORT_R) body += sign;
+      else body = keyboard.pieces.get(text.slice(start, at)) ?? body + sign;
+    }
+    keys += reph ? body + "Z" : body;
   }
   return keys;
 }

@@ -1,0 +1,67 @@
+/** Finds the Latin text inside Unicode Hindi, with the digits and punctuation that are its own. */
+import { isLineEnd } from "./text";
+
+export interface Range {
+  start: number;
+  end: number;
+}
+
+const LETTER = "[A-Za-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f]";
+const NOT_HINDI = "[^\\u0900-\\u097f\\n\\r]";
+/** From a Latin letter up to the next Devanagari or line end. */
+const REST = new RegExp(`${LETTER}${NOT_HINDI}*`, "g");
+/** Of that, up to the last letter and what clings to it: `B-12`, `Ltd.`, `/page?id=3`. */
+const OWN = new RegExp(`^[^]*${LETTER}[\\u0300-\\u036f]*(?:[!-~]*\\d)?(?:[./](?=\\s|$|[,)]))?`);
+const BRACKETS = ["()", "[]", "{}"];
+
+const isAsciiInk = (code: number) => code > 0x20 && code < 0x7f;
+
+/** Takes in what clings before the first letter, from its first digit: `10kg`, `12/A`. */
+function ownStart(source: string, letter: number, floor: number): number {
+  let start = letter;
+  for (let at = letter - 1; at >= floor && isAsciiInk(source.charCodeAt(at)); at--) {
+    if (source[at]! >= "0" && source[at]! <= "9") start = at;
+  }
+  return start;
+}
+
+/** The start of the line, unless Devanagari comes between. */
+function lineStart(source: string, from: number): number | undefined {
+  for (let at = from - 1; ; at--) {
+    if (source.charCodeAt(at) >> 7 === 0x900 >> 7) return undefined;
+    if (isLineEnd(source, at)) return at + 1;
+  }
+}
+
+function closeBrackets(source: string, range: Range) {
+  const text = source.slice(range.start, range.end);
+  for (const pair of BRACKETS) {
+    const [open, close] = [pair[0]!, pair[1]!];
+    if (source[range.end] === close && text.lastIndexOf(open) > text.lastIndexOf(close))
+      range.end++;
+    if (source[range.start - 1] !== open) continue;
+    const closed = text.indexOf(close);
+    if (closed >= 0 && !text.slice(0, closed).includes(open)) range.start--;
+  }
+}
+
+export function findLatin(source: string): Range[] {
+  const ranges: Range[] = [];
+  let floor = 0;
+  REST.lastIndex = 0;
+  for (let match; (match = REST.exec(source)); floor = REST.lastIndex) {
+    const line = isLineEnd(source, REST.lastIndex) ? lineStart(source, match.index) : undefined;
+    if (line !== undefined) {
+      // A line without Hindi passes whole.
+      const text = source.slice(line, REST.lastIndex);
+      const start = REST.lastIndex - text.trimStart().length;
+      ranges.push({ start, end: start + text.trim().length });
+      continue;
+    }
+    const end = match.index + OWN.exec(match[0])![0].length;
+    const range = { start: ownStart(source, match.index, floor), end };
+    closeBrackets(source, range);
+    ranges.push(range);
+  }
+  return ranges;
+}

@@ -1,0 +1,38 @@
+/** Signs that a text is not what the user said it is. */
+import type { Tally } from "./block";
+import { DEVANAGARI, LATIN_LETTER, splitWords } from "./text";
+import type { Suspicion, Variant } from "./types";
+import { wordReaderFor, type Word } from "./words";
+
+/** Chanakya fonts draw क and फ as व and प, then their matra, then a hook typed Q. */
+const CHANAKYA = /o[sSqw`]a?Q|iQ/g;
+/** Unlike any English word: a capital or one of the upper keys after a small letter. */
+const NOT_ENGLISH = /[a-z][A-Z[\]{}|]|[\u00a1-\u00bb\u00c0-\u00ff]/;
+
+export function countChanakya(source: string): number {
+  return source.includes("Q") ? (source.match(CHANAKYA)?.length ?? 0) : 0;
+}
+
+/** Counts a word of KrutiDev input that was not plainly Hindi. */
+export function countUnusual({ keys, faults }: Word, tally: Tally) {
+  if (DEVANAGARI.test(keys)) tally.otherDirection++;
+  else if (faults > 0 && NOT_ENGLISH.test(keys)) tally.garbled++;
+}
+
+const SAMPLE = 24;
+
+/** Of the first words of a Latin text, the share that read as KrutiDev. */
+export function shareOfKrutiDev(source: string, variant: Variant): number {
+  const words = splitWords(source)
+    .slice(0, 2 * SAMPLE)
+    .filter((word) => LATIN_LETTER.test(word))
+    .slice(0, SAMPLE)
+    .map(wordReaderFor(variant));
+  return words.filter(({ odds, faults }) => faults === 0 && odds < -3).length / (words.length || 1);
+}
+
+export function suspicionOf({ size, otherDirection, garbled, chanakya }: Tally): Suspicion | null {
+  if (otherDirection > size / 2) return "other-direction";
+  if (chanakya > size / 60 || (garbled >= 3 && garbled > size / 5)) return "other-font";
+  return null;
+}

@@ -1,0 +1,25 @@
+/** What both directions need to know about plain text. */
+
+export const DEVANAGARI = /[\u0900-\u097f]/;
+export const LATIN_LETTER = /[A-Za-z]/;
+
+/** Soft hyphen, zero-width space, joiners, direction marks and word joiner. */
+export const INVISIBLES = "\u00ad\u200b\u200c\u200d\u200e\u200f\u2060";
+
+const LINE_ENDS = "\n\r\v\f\u2028\u2029";
+const ODD_SPACES = /[\t-\r\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]/g;
+
+/** Splits at each white-space character, so one character of `text` lies between neighbours. */
+export function splitWords(text: string): string[] {
+  return text.replace(ODD_SPACES, " ").split(" ");
+}
+
+/** True also beyond either end of the text. */
+export function isLineEnd(text: string, at: number): boolean {
+  const char = text[at];
+  return char !== " " && (char === undefined || LINE_ENDS.includes(char));
+}
+
+export function isDigit(code: number): boolean {
+  return (code >= 0x30 && code <= 0x39) || (code >= 0x966 && code <= 0x96f);
+}

@@ -1,0 +1,69 @@
+/** The word lists that the models learn from. docs/encoding.md credits them. */
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+const TESSDATA = "/usr/share/tesseract-ocr/5/tessdata";
+const SCOWL = "/usr/share/dict/scowl";
+const CASES = path.join(__dirname, "../../lib/krutidev/cases/words.tsv");
+
+/** Places in a traineddata file's table of contents. */
+const WORD_GRAPH = 19;
+const ALPHABET = 21;
+/** Flags of an edge in the word graph. */
+const LAST_EDGE = 1n;
+const WORD_END = 4n;
+
+/** The words in one of Tesseract's language files. */
+export function tesseractWords(language: string): string[] {
+  const file = readFileSync(`${TESSDATA}/${language}.traineddata`);
+  const offsetOf = (part: number) => Number(file.readBigInt64LE(4 + 8 * part));
+  const alphabet = file
+    .toString("utf8", offsetOf(ALPHABET), offsetOf(ALPHABET + 1))
+    .split("\n")
+    .slice(1)
+    .map((line) => line.split(" ")[0]!);
+
+  const graph = offsetOf(WORD_GRAPH);
+  const letterBits = file.readInt32LE(graph + 2).toString(2).length;
+  const words: string[] = [];
+  const visit = (node: number, prefix: string) => {
+    for (let index = node; ; index++) {
+      const edge = file.readBigUInt64LE(graph + 10 + 8 * index);
+      const word = prefix + alphabet[Number(BigInt.asUintN(letterBits, edge))];
+      const flags = edge >> BigInt(letterBits);
+      if (flags & WORD_END) words.push(word);
+      if (flags >> 3n) visit(Number(flags >> 3n), word);
+      if (flags & LAST_EDGE) return;
+    }
+  };
+  visit(0, "");
+  return words;
+}
+
+export function devanagariWords(language: string): string[] {
+  return tesseractWords(language)
+    .map((word) => word.replace(/[\u200c\u200d]/g, "").normalize("NFC"))
+    .filter((word) => /^[अ-ह][ँंअ-़ा-्]*$/.test(word));
+}
+
+/** SCOWL's lists are named by kind and by size, from 10 (commonest) to 95. */
+export function scowlWords(...lists: string[]): string[] {
+  return lists
+    .flatMap((list) => readFileSync(`${SCOWL}/${list}`, "latin1").split("\n"))
+    .filter((word) => /^[A-Za-z]+$/.test(word));
+}
+
+/** Words from real KrutiDev documents. `WITHOUT_CASES=1` leaves them out, to score on them fairly. */
+export function caseWords(): { kruti: string; unicode: string; count: number }[] {
+  if (process.env.WITHOUT_CASES) return [];
+  return readFileSync(CASES, "utf8")
+    .trimEnd()
+    .split("\n")
+    .slice(1)
+    .map((line) => line.split("\t"))
+    .map(([kruti, unicode, , count]) => ({
+      kruti: kruti!,
+      unicode: unicode!,
+      count: Number(count),
+    }));
+}
