@@ -1,3 +1,3 @@
-import type { VoiceDevice } from "@/lib/voice/device";
+import { createPhoneVoice } from "./phone";
 
-export const voiceDevice: VoiceDevice = {};
+export const voiceDevice = createPhoneVoice();

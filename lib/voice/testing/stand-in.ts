@@ -1,3 +1,18 @@
+/** A recogniser that the test speaks for, through `listener`. */
 export function voiceStandIn() {
-  return {};
+  const device = {
+    obstacle: null,
+    listener: null,
+    findObstacle: async () => device.obstacle,
+    start(_options, listener) {
+      device.listener = listener;
+      return {
+        stop: () => void Promise.resolve().then(listener.end),
+        abort: () => void (device.listener = null),
+      };
+    },
+    downloadPack: null,
+    openSpeechSettings() {},
+  };
+  return device;
 }
