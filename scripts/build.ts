@@ -1,39 +1,55 @@
 import { createHash } from "node:crypto";
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { existsSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { bundleCommand } from "./bundle-command";
 import { copyOcrFiles } from "./copy-ocr-files";
-import { expo } from "./expo";
+import { exportBundle, filesIn } from "./expo";
+import { writeNotices } from "./notices";
 
 const WEB_ROOT = "dist/web";
 const STAMP = "dist/web.stamp";
-const SOURCE_FOLDERS = ["app", "assets", "components", "lib", "public"];
+const SOURCE_FOLDERS = ["app", "assets", "components", "lib", "patches", "public"];
 const SOURCE_FILES = [
   "app.config.ts",
   "babel.config.js",
   "global.css",
   "metro.config.js",
+  "package-lock.json",
   "package.json",
+  "scripts/build.ts",
   "scripts/copy-ocr-files.ts",
+  "scripts/expo.ts",
+  "scripts/notices.ts",
   "tailwind.config.js",
+  "tsconfig.json",
 ];
+const OCR_PACKAGES = ["tesseract.js-core", "@tesseract.js-data/hin", "@tesseract.js-data/eng"];
 
 function fingerprint(): string {
-  const inFolders = SOURCE_FOLDERS.flatMap((folder) =>
-    readdirSync(folder, { recursive: true, encoding: "utf8" }).map((name) => join(folder, name)),
-  );
   const hash = createHash("sha256");
-  for (const path of [...SOURCE_FILES, ...inFolders].sort()) {
-    if (/\.test\.|testing/.test(path) || !statSync(path).isFile()) continue;
-    hash.update(path).update(readFileSync(path));
+  for (const path of [...SOURCE_FILES, ...SOURCE_FOLDERS.flatMap(filesIn)].sort()) {
+    if (!/\.test\.|testing/.test(path)) hash.update(path).update(readFileSync(path));
   }
   return hash.digest("hex");
 }
 
-const sources = fingerprint();
-const built = existsSync(STAMP) && existsSync(join(WEB_ROOT, "index.html"));
-if (!built || readFileSync(STAMP, "utf8") !== sources) {
-  expo("export", "--platform", "web", "--output-dir", WEB_ROOT);
+function buildWebIfStale(): void {
+  const current = fingerprint();
+  const built = existsSync(STAMP) && existsSync(join(WEB_ROOT, "index.html"));
+  if (built && readFileSync(STAMP, "utf8") === current) return;
+
+  // The stamp is written last, so an interrupted build is never taken for a whole one.
+  rmSync(STAMP, { force: true });
+  const sources = exportBundle("web", WEB_ROOT);
   copyOcrFiles(WEB_ROOT);
-  writeFileSync(STAMP, sources);
+  writeNotices(WEB_ROOT, [...sources, ...OCR_PACKAGES.map((name) => `node_modules/${name}/`)]);
+  writeFileSync(STAMP, current);
+}
+
+// Packing and installing from git get their build from `prepare`. `npm ci` runs it too, but only
+// sets up a checkout, whose scripts build when they need to.
+if (process.env.npm_command !== "ci") {
+  buildWebIfStale();
+  bundleCommand("dist");
 }

@@ -1,9 +1,33 @@
 import { execFileSync } from "node:child_process";
+import { readdirSync, readFileSync, rmSync } from "node:fs";
+import { join } from "node:path";
 
-/** Runs Expo's command line with its network use and telemetry off. */
-export function expo(...args: string[]): void {
-  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
+export type Platform = "web" | "android" | "ios";
+
+/** The path of every file under `folder`. */
+export function filesIn(folder: string): string[] {
+  return readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name));
+}
+
+/**
+ * Exports a release bundle into `folder`, with Expo's network use and telemetry off.
+ * Returns the source files that went into it.
+ */
+export function exportBundle(platform: Platform, folder: string): string[] {
+  const options = ["--platform", platform, "--output-dir", folder, "--source-maps", "external"];
+  // Hermes ships no compiler for Linux on Arm.
+  if (process.platform === "linux" && process.arch !== "x64") options.push("--no-bytecode");
+  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "export", ...options], {
     stdio: ["ignore", process.stderr, process.stderr],
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
+  return filesIn(folder)
+    .filter((path) => path.endsWith(".map"))
+    .flatMap((path) => {
+      const { sources } = JSON.parse(readFileSync(path, "utf8")) as { sources: string[] };
+      rmSync(path);
+      return sources;
+    });
 }
