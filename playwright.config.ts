@@ -9,6 +9,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
+    actionTimeout: 15_000,
     launchOptions: chromiumOptions(),
     viewport: { width: 360, height: 740 },
     permissions: ["clipboard-read", "clipboard-write"],

@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from "react";
-import { StyleSheet, View, type TextInput } from "react-native";
+import { View, type TextInput } from "react-native";
 
 import { useActions, useSelected, useStores } from "@/components/hooks/stores";
 import { ActionButton } from "@/components/ui/ActionButton";
@@ -35,7 +35,7 @@ export function InputBox({
   const input = useSelected("converter", (state) => state.draft.input);
   const field = useRef<TextInput>(null);
   const selection = useRef<Range>({ start: 0, end: 0 });
-  // The caret belongs to the keyboard, except just after a key from our own row.
+  // The caret belongs to the keyboard, except just after we have changed the text ourselves.
   const [placedCaret, setPlacedCaret] = useState<Range>();
   const [keepable, setKeepable] = useState<Range | null>(null);
 
@@ -45,23 +45,27 @@ export function InputBox({
     setKeepable(keepableRange(input, range));
   }
 
+  const placeCaret = useCallback(() => {
+    const { editedAt } = converter.getState();
+    selection.current = { start: editedAt, end: editedAt };
+    setPlacedCaret(selection.current);
+  }, [converter]);
+
   function takeText(text: string) {
-    setPlacedCaret(undefined);
     setKeepable(null);
     type(text, selection.current);
+    // Writing a shortened text back into the box would send the caret to its end.
+    if (converter.getState().draft.input === text) setPlacedCaret(undefined);
+    else placeCaret();
   }
 
   const insertKey = useCallback(
     (inserted: string) => {
-      type(
-        applyEdit(converter.getState().draft.input, { ...selection.current, inserted }),
-        selection.current,
-      );
-      const { editedAt } = converter.getState();
-      selection.current = { start: editedAt, end: editedAt };
-      setPlacedCaret(selection.current);
+      const edit = { ...selection.current, inserted };
+      type(applyEdit(converter.getState().draft.input, edit), selection.current);
+      placeCaret();
     },
-    [converter, type],
+    [converter, type, placeCaret],
   );
 
   function keep(range: Range) {
@@ -70,8 +74,9 @@ export function InputBox({
   }
 
   return (
-    <>
-      <View className="min-h-16 grow">
+    // The row takes its room from the box, so the buttons below do not move as the focus leaves.
+    <View className="min-h-28 grow">
+      <View className="absolute inset-0">
         <TextField
           bare
           multiline
@@ -88,30 +93,29 @@ export function InputBox({
           onSelectionChange={({ nativeEvent }) => noteSelection(nativeEvent.selection)}
           onFocus={() => onFocusChange(true)}
           onBlur={() => onFocusChange(false)}
-          className="py-1"
-          style={StyleSheet.absoluteFill}
+          className="flex-1 py-1"
         />
+        {(cramped || (focused && kruti)) && (
+          <View {...KEEPS_FOCUS} className="flex-row justify-end border-t border-divider bg-inset">
+            {kruti && keepable && (
+              <ActionButton
+                label={say("convert.keepSelection")}
+                look="plain"
+                className="flex-1"
+                onPress={() => keep(keepable)}
+              />
+            )}
+            {kruti && !keepable && <KeyRow onKey={insertKey} />}
+            {cramped && (
+              <ActionButton
+                label={say("action.done")}
+                look="plain"
+                onPress={() => field.current?.blur()}
+              />
+            )}
+          </View>
+        )}
       </View>
-      {(cramped || (focused && kruti)) && (
-        <View {...KEEPS_FOCUS} className="flex-row justify-end border-t border-divider bg-inset">
-          {kruti && keepable && (
-            <ActionButton
-              label={say("convert.keepSelection")}
-              look="plain"
-              className="flex-1"
-              onPress={() => keep(keepable)}
-            />
-          )}
-          {kruti && !keepable && <KeyRow onKey={insertKey} />}
-          {cramped && (
-            <ActionButton
-              label={say("action.done")}
-              look="plain"
-              onPress={() => field.current?.blur()}
-            />
-          )}
-        </View>
-      )}
-    </>
+    </View>
   );
 }

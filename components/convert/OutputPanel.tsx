@@ -29,7 +29,7 @@ export function OutputPanel({ tools, following, cramped }: OutputPanelProps) {
   const encoding = say(ENCODING_NAMES[direction].output);
 
   return (
-    <Panel className="grow-[1.3] overflow-hidden bg-tint p-0">
+    <Panel className="grow-[2] overflow-hidden bg-tint p-0">
       {!cramped && (
         <View className="min-h-11 flex-row items-center justify-between gap-3 px-3">
           <Typography strong size="caption" tone="accent">

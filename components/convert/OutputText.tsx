@@ -22,7 +22,7 @@ export function OutputText({ label, kruti, following }: OutputTextProps) {
   const { converter } = useStores();
   const blocks = useSelected("converter", (state) => state.result.blocks);
   const empty = useSelected("converter", (state) => state.result.output === "");
-  const { scroller, noteHeight, noteViewport, noteRuler, rulerText } = useFollowEdits(following);
+  const { scroller, scrollProps, noteHeight, noteRuler, rulerText } = useFollowEdits(following);
 
   const flip = useCallback(
     (blockId: number, { start, end }: Stretch) => {
@@ -42,7 +42,7 @@ export function OutputText({ label, kruti, following }: OutputTextProps) {
         aria-label={label}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        onLayout={({ nativeEvent }) => noteViewport(nativeEvent.layout.height)}
+        {...scrollProps}
         style={StyleSheet.absoluteFill}
         contentContainerClassName="px-3 py-1"
       >

@@ -29,11 +29,13 @@ export function withChoice(choices: readonly Choice[], added: Choice): readonly 
 
 /** Rulings that keep the Latin runs of Unicode `text`, which starts at `offset` in the input. */
 export function keepLatin(text: string, offset: number): Choice[] {
-  return Array.from(text.matchAll(/[!-~]+(?: [!-~]+)*/g), ({ 0: run, index }) => ({
-    start: offset + index,
-    end: offset + index + run.length,
-    keep: true,
-  }));
+  return Array.from(text.matchAll(/[!-~]+(?: [!-~]+)*/g))
+    .filter(([run]) => /\w/.test(run))
+    .map(({ 0: run, index }) => ({
+      start: offset + index,
+      end: offset + index + run.length,
+      keep: true,
+    }));
 }
 
 /** The selection without the spaces around it, or null when it holds no Latin letter. */

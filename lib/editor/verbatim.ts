@@ -1,10 +1,4 @@
-import {
-  safeCut,
-  type Block,
-  type Direction,
-  type LiveConversion,
-  type Stretch,
-} from "@/lib/krutidev";
+import { safeCut, type Direction, type LiveConversion, type Stretch } from "@/lib/krutidev";
 
 import { opposite } from "./draft";
 
@@ -34,14 +28,26 @@ export function mirrored(conversion: LiveConversion, input: string): LiveConvers
 
 const BLOCK_LENGTH = 1_500;
 
-/** Presents a stored output that today's conversion of its input would not give. */
-export function verbatim(output: string, direction: Direction): LiveConversion {
-  const blocks: Block[] = [];
-  for (let rest = output; rest !== "";) {
+function pieces(text: string, direction: Direction): string[] {
+  const found: string[] = [];
+  for (let rest = text; rest !== "";) {
     const lineEnd = rest.length > BLOCK_LENGTH ? rest.lastIndexOf("\n", BLOCK_LENGTH) + 1 : 0;
-    const cut = lineEnd || safeCut(rest, BLOCK_LENGTH, opposite(direction)) || BLOCK_LENGTH;
-    blocks.push({ id: blocks.length, inputLength: 0, output: rest.slice(0, cut), kept: [] });
+    const cut = lineEnd || safeCut(rest, BLOCK_LENGTH, direction) || BLOCK_LENGTH;
+    found.push(rest.slice(0, cut));
     rest = rest.slice(cut);
   }
+  return found;
+}
+
+/** Presents a stored output that today's conversion of its input would not give. */
+export function verbatim(input: string, output: string, direction: Direction): LiveConversion {
+  const inputs = pieces(input, direction);
+  const outputs = pieces(output, opposite(direction));
+  const blocks = Array.from({ length: Math.max(inputs.length, outputs.length) }, (_, id) => ({
+    id,
+    inputLength: inputs[id]?.length ?? 0,
+    output: outputs[id] ?? "",
+    kept: [],
+  }));
   return { output, blocks, kept: [], undrawable: [], suspicion: null };
 }

@@ -25,6 +25,8 @@ interface Page {
   result: LiveConversion;
   /** What the limit cut off, on offer as the next part. */
   rest: string;
+  /** Swap turns the draft round, but not the text that is still waiting. */
+  restSwapped: boolean;
 }
 
 export type UndoReason = "cleared" | "replaced" | "flipped" | "kept";
@@ -82,8 +84,8 @@ export function createConverterStore(needs: ConverterNeeds) {
 
   function currentPage(): Page {
     runner.finish();
-    const { draft, result, rest } = store.getState();
-    return { draft, result, rest };
+    const { draft, result, rest, restSwapped } = store.getState();
+    return { draft, result, rest, restSwapped };
   }
 
   function wayBack(reason: UndoReason): ConverterState["undoable"] {
@@ -115,7 +117,7 @@ export function createConverterStore(needs: ConverterNeeds) {
     const { edit, overflow } = fitted("", { start: 0, end: 0, inserted }, direction);
     revise(
       { source: "typed", ...change, input: edit.inserted, choices: [] },
-      { rest: overflow, undoable: wayBack(reason), editedAt: 0 },
+      { rest: overflow, restSwapped: false, undoable: wayBack(reason), editedAt: 0 },
     );
   }
 
@@ -141,8 +143,9 @@ export function createConverterStore(needs: ConverterNeeds) {
 
   const store = createStore<ConverterState>()((_set, get) => ({
     draft: { input: "", choices: [], source: "typed", ...defaults() },
-    result: verbatim("", "k2u"),
+    result: verbatim("", "", "k2u"),
     rest: "",
+    restSwapped: false,
     undoable: null,
     editedAt: 0,
 
@@ -165,7 +168,7 @@ export function createConverterStore(needs: ConverterNeeds) {
     },
 
     setDirection(direction) {
-      if (direction !== get().draft.direction) revise({ direction });
+      if (direction !== get().draft.direction) revise({ direction }, { restSwapped: false });
     },
 
     setVariant(variant) {
@@ -180,7 +183,7 @@ export function createConverterStore(needs: ConverterNeeds) {
     choose(choice) {
       revise(
         { choices: withChoice(get().draft.choices, choice) },
-        { undoable: wayBack(choice.keep ? "kept" : "flipped") },
+        { undoable: wayBack(choice.keep ? "kept" : "flipped"), editedAt: choice.end },
       );
     },
 
@@ -204,15 +207,15 @@ export function createConverterStore(needs: ConverterNeeds) {
       const undoable = wayBack("replaced");
       const draft = { input, direction, variant, keepEnglish, choices, source };
       const fresh = runner.whole(draft);
-      const result = fresh.output === output ? fresh : verbatim(output, direction);
-      turnTo({ draft, result, rest: "" }, undoable);
+      const result = fresh.output === output ? fresh : verbatim(input, output, direction);
+      turnTo({ draft, result, rest: "", restSwapped: false }, undoable);
     },
 
     clear: () => fill("", {}, "cleared"),
 
     swap() {
       const from = currentPage();
-      const { draft, result, rest } = from;
+      const { draft, result, rest, restSwapped } = from;
       if (swapped?.to === draft) return turnTo(swapped.from);
       const direction = opposite(draft.direction);
       const mirror = mirrored(result, draft.input);
@@ -221,10 +224,14 @@ export function createConverterStore(needs: ConverterNeeds) {
           ? mirror.kept.map(({ start, end }) => ({ start, end, keep: true }))
           : [];
       swapped = { from, to: { ...draft, input: result.output, direction, choices } };
-      turnTo({ draft: swapped.to, result: mirror, rest });
+      turnTo({ draft: swapped.to, result: mirror, rest, restSwapped: rest !== "" && !restSwapped });
     },
 
-    nextPart: () => fill(get().rest, { source: get().draft.source }, "replaced"),
+    nextPart() {
+      const { draft, rest, restSwapped } = get();
+      const direction = restSwapped ? opposite(draft.direction) : draft.direction;
+      fill(rest, { direction, source: draft.source }, "replaced");
+    },
 
     undo() {
       const { undoable } = get();
