@@ -1,3 +1,4 @@
+import { afterEach } from "@jest/globals";
 import { act, render } from "@testing-library/react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -9,9 +10,17 @@ const PHONE = {
   insets: { top: 24, left: 0, right: 0, bottom: 16 },
 };
 
+const running = [];
+
+// Leaving the screen ends the stores' timers.
+afterEach(() =>
+  act(async () => running.splice(0).forEach(({ device }) => device.presence.set(false))),
+);
+
 /** Draws `element` on the real stores over a stand-in device, once the settings are read. */
 export async function renderApp(element, device = {}) {
   const stores = testStores(device);
+  running.push(stores);
   await new Promise((resolve) => {
     if (stores.settings.getState().loaded) resolve();
     stores.settings.subscribe(({ loaded }) => loaded && resolve());

@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
 import { getLocales } from "expo-localization";
@@ -9,10 +8,11 @@ import type { Language } from "@/lib/wording";
 import { castDevice } from "./cast";
 import { exchange } from "./exchange";
 import { scanDevice } from "./scan";
+import { storage } from "./storage";
 import { voiceDevice } from "./voice";
 
 export const device = {
-  storage: AsyncStorage,
+  storage,
   exchange,
   presence: {
     onChange(listener: (onScreen: boolean) => void) {
