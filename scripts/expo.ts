@@ -1,4 +1,4 @@
-import { execFileSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import { readdirSync, readFileSync, rmSync } from "node:fs";
 import { join } from "node:path";
 
@@ -19,10 +19,13 @@ export function exportBundle(platform: Platform, folder: string): string[] {
   const options = ["--platform", platform, "--output-dir", folder, "--source-maps", "external"];
   // Hermes ships no compiler for Linux on Arm.
   if (process.platform === "linux" && process.arch !== "x64") options.push("--no-bytecode");
-  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "export", ...options], {
+  const command = [require.resolve("expo/bin/cli"), "export", ...options];
+  const { status } = spawnSync(process.execPath, command, {
     stdio: ["ignore", process.stderr, process.stderr],
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
+  // Expo has printed why.
+  if (status !== 0) process.exit(status ?? 1);
   return filesIn(folder)
     .filter((path) => path.endsWith(".map"))
     .flatMap((path) => {
