@@ -8,7 +8,7 @@ const FONTS = [
 
 const UNWANTED = {
   "for the web only":
-    /node_modules\/(@?tesseract\.js|react-native-web\/|idb-keyval\/)|^\/?(app|components|lib)\/.*\.web\.tsx?$|^\/?preview\//,
+    /tesseract|traineddata|node_modules\/(react-native-web|idb-keyval)\/|^\/?(app|components|lib)\/.*\.web\.tsx?$|^\/?preview\//,
   "for tests only":
     /node_modules\/(@testing-library|@jest|@playwright|@anthro-ai|fast-check)\/|^(?!.*node_modules).*(\btesting\/|\.test\.)/,
 };
