@@ -1,9 +1,159 @@
 import { createStore } from "zustand/vanilla";
 
-import type { ScanDevice } from "@/lib/scan/device";
+import { planCut, turned, WHOLE_PICTURE, type Crop, type Rect } from "@/lib/scan/crop";
+import type { Picture, PictureSource, ScanDevice } from "@/lib/scan/device";
+import { tidyRecognized } from "@/lib/scan/text";
 
 import type { Core } from "./core";
 
-export function createScanStore(_device: ScanDevice, _core: Core) {
-  return createStore<object>()(() => ({}));
+export type PickProblem = "denied" | "noCamera" | "unreadable";
+
+export type ScanJob =
+  | { status: "idle"; problem?: PickProblem }
+  | { status: "picking" }
+  | { status: "cropping" | "reading" | "failed"; picture: Picture; crop: Crop; noText?: boolean }
+  | { status: "done"; text: string; edited: boolean };
+
+export interface ScanState {
+  job: ScanJob;
+  pick(source: PictureSource): Promise<void>;
+  /** Deletes leftovers. Resolves to whether a picture from an interrupted scan awaits its crop. */
+  recover(): Promise<boolean>;
+  setRect(rect: Rect): void;
+  rotate(): void;
+  /** Confirm, and Retry. */
+  read(): Promise<void>;
+  /** From reading or a failure back to the crop; from there back to the choice of a picture. */
+  stepBack(): void;
+  edit(text: string): void;
+  replaceInput(): void;
+  addToInput(): void;
+  cancel(): void;
+  /** The screen is gone. Corrections made by hand wait for its return; nothing else does. */
+  leave(): void;
+}
+
+const IDLE: ScanJob = { status: "idle" };
+
+export function createScanStore(device: ScanDevice, { converter }: Core) {
+  /** Steps in flight. Their files are not known yet, so deleting waits for the last of them. */
+  const steps = new Set<object>();
+
+  const currentJob = (): ScanJob => store.getState().job;
+
+  function moveTo(job: ScanJob) {
+    store.setState({ job });
+    deleteUnneeded();
+  }
+
+  function deleteUnneeded() {
+    if (steps.size > 0) return;
+    const job = currentJob();
+    device.deleteCopies("picture" in job ? [job.picture.uri, job.picture.previewUri] : []);
+  }
+
+  /** Shows `meanwhile` until `work` names the next job, unless the user has moved on by then. */
+  async function step(meanwhile: ScanJob, work: (wanted: () => boolean) => Promise<ScanJob>) {
+    const wanted = () => currentJob() === meanwhile;
+    steps.add(meanwhile);
+    store.setState({ job: meanwhile });
+    const next = await work(wanted);
+    steps.delete(meanwhile);
+    if (wanted()) moveTo(next);
+    else deleteUnneeded();
+  }
+
+  function opened(uri: string): Promise<ScanJob> {
+    return device.open(uri).then(
+      (picture) => ({ status: "cropping", picture, crop: WHOLE_PICTURE }),
+      () => ({ status: "idle", problem: "unreadable" }),
+    );
+  }
+
+  function changeCrop(change: (crop: Crop) => Crop) {
+    const job = currentJob();
+    if (job.status === "cropping") store.setState({ job: { ...job, crop: change(job.crop) } });
+  }
+
+  function handOver(take: (text: string) => void) {
+    const job = currentJob();
+    if (job.status !== "done") return;
+    take(job.text);
+    moveTo(IDLE);
+  }
+
+  const store = createStore<ScanState>()((set) => ({
+    job: IDLE,
+
+    async pick(source) {
+      if (currentJob().status !== "idle") return;
+      await step({ status: "picking" }, async (wanted) => {
+        const picked = await device.pick(source).catch(() => null);
+        if (picked === null) {
+          return { status: "idle", problem: source === "camera" ? "noCamera" : "unreadable" };
+        }
+        if (picked === "denied") return { status: "idle", problem: "denied" };
+        return picked === "cancelled" || !wanted() ? IDLE : opened(picked.uri);
+      });
+    },
+
+    async recover() {
+      if (currentJob().status !== "idle") return false;
+      // A pick that Android cut short by destroying the screen is never answered.
+      steps.clear();
+      await step({ status: "picking" }, async () => {
+        const picked = await device.recoverPick().catch(() => null);
+        return picked ? opened(picked.uri) : IDLE;
+      });
+      return currentJob().status === "cropping";
+    },
+
+    setRect: (rect) => changeCrop((crop) => ({ ...crop, rect })),
+
+    rotate: () => changeCrop(turned),
+
+    async read() {
+      const job = currentJob();
+      if (job.status !== "cropping" && job.status !== "failed") return;
+      const { picture, crop } = job;
+      await step({ status: "reading", picture, crop }, async (wanted) => {
+        try {
+          const piece = await device.cut(picture.uri, planCut(picture, crop));
+          const text = wanted() ? tidyRecognized((await device.recognize(piece)).text) : "";
+          if (text === "") return { status: "cropping", picture, crop, noText: true };
+          return { status: "done", text, edited: false };
+        } catch {
+          return { status: "failed", picture, crop };
+        }
+      });
+    },
+
+    stepBack() {
+      const job = currentJob();
+      if (job.status !== "reading" && job.status !== "failed") return moveTo(IDLE);
+      moveTo({ status: "cropping", picture: job.picture, crop: job.crop });
+    },
+
+    edit(text) {
+      if (currentJob().status === "done") set({ job: { status: "done", text, edited: true } });
+    },
+
+    replaceInput: () =>
+      handOver((text) => converter.getState().replace(text, { direction: "u2k", source: "scan" })),
+
+    addToInput: () =>
+      handOver((text) => {
+        const { draft, append } = converter.getState();
+        append(draft.input.endsWith("\n") ? text : `\n${text}`, "scan");
+      }),
+
+    cancel: () => moveTo(IDLE),
+
+    leave() {
+      const job = currentJob();
+      if (job.status !== "done" || !job.edited) moveTo(IDLE);
+    },
+  }));
+
+  return store;
 }
