@@ -82,7 +82,10 @@ test("the frame moves as a whole, and stops at the picture's edge", async ({ pag
   await startWith(page, await printPage(browser, PAGE));
   await drag(page, [0.5, 1], [0.5, 0.4]);
   await drag(page, [0.5, 0.5], [0.55, 2.4]);
-  await expect(page.getByRole("slider", { name: "Top edge" })).toHaveAttribute("aria-valuenow", "60");
+  await expect(page.getByRole("slider", { name: "Top edge" })).toHaveAttribute(
+    "aria-valuenow",
+    "60",
+  );
   await confirm(page);
   await expectLines(page, LOWER);
 });
@@ -96,7 +99,10 @@ test("a sideways picture is turned, and cropped by keyboard", async ({ page, bro
   await expectLines(page, LOWER);
 });
 
-test("a 48-megapixel picture with an EXIF turn is cropped where it shows", async ({ page, browser }) => {
+test("a 48-megapixel picture with an EXIF turn is cropped where it shows", async ({
+  page,
+  browser,
+}) => {
   const blocks = [
     { lines: UPPER, x: 400, y: 600, size: 200 },
     { lines: LOWER, x: 4_000, y: 7_000, size: 40 },

@@ -1,6 +1,8 @@
 import { button, expect, input, test } from "./support/app";
 
-test("the web build says why it cannot listen, and never touches the microphone", async ({ page }) => {
+test("the web build says why it cannot listen, and never touches the microphone", async ({
+  page,
+}) => {
   await page.addInitScript(() => {
     const forbidden = function () {
       throw new Error("The microphone was asked for");
