@@ -34,7 +34,7 @@ export function OutputText({ label, kruti, following }: OutputTextProps) {
   );
 
   return (
-    <View className="min-h-16 grow">
+    <View className="min-h-20 grow">
       <ScrollView
         ref={scroller}
         nestedScrollEnabled

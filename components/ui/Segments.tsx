@@ -16,7 +16,7 @@ export interface OneOfProps<Value> {
   testID?: string;
 }
 
-/** A segmented switch between a few values. */
+/** A segmented switch between a few values. Large text stacks them. */
 export function Segments<Value extends string | number>({
   label,
   value,
@@ -29,7 +29,7 @@ export function Segments<Value extends string | number>({
       role="radiogroup"
       aria-label={label}
       testID={testID}
-      className="flex-row overflow-hidden rounded-xl border border-divider bg-card"
+      className="flex-row flex-wrap overflow-hidden rounded-xl border border-divider bg-card"
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -40,7 +40,7 @@ export function Segments<Value extends string | number>({
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             className={classes(
-              "min-h-11 flex-1 items-center justify-center px-1 active:opacity-70",
+              "min-h-11 max-w-full grow items-center justify-center px-2 active:opacity-70",
               chosen && "bg-accent",
             )}
           >
