@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { classes } from "@/components/ui/classes";
 import { Typography } from "@/components/ui/Typography";
@@ -15,37 +15,34 @@ interface CategoryChipsProps {
 export function CategoryChips({ value, onChange }: CategoryChipsProps) {
   const say = useSay();
   return (
-    <View role="radiogroup" aria-label={say("formula.category")} className="-mx-4 py-1">
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-4"
-      >
-        {FILTERS.map((filter) => {
-          const chosen = filter === value;
-          return (
-            <Pressable
-              key={filter}
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => onChange(filter)}
-              className="min-h-11 min-w-11 justify-center active:opacity-70"
+    <View
+      role="radiogroup"
+      aria-label={say("formula.category")}
+      className="flex-row flex-wrap gap-x-2 py-1"
+    >
+      {FILTERS.map((filter) => {
+        const chosen = filter === value;
+        return (
+          <Pressable
+            key={filter}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(filter)}
+            className="min-h-11 min-w-11 justify-center active:opacity-70"
+          >
+            <View
+              className={classes(
+                "items-center rounded-full border px-3.5 py-1.5",
+                chosen ? "border-accent bg-accent" : "border-outline bg-card",
+              )}
             >
-              <View
-                className={classes(
-                  "items-center rounded-full border px-3.5 py-1.5",
-                  chosen ? "border-accent bg-accent" : "border-outline bg-card",
-                )}
-              >
-                <Typography strong size="small" tone={chosen ? "onAccent" : "ink"}>
-                  {say(`formula.category.${filter}`)}
-                </Typography>
-              </View>
-            </Pressable>
-          );
-        })}
-      </ScrollView>
+              <Typography strong size="small" tone={chosen ? "onAccent" : "ink"}>
+                {say(`formula.category.${filter}`)}
+              </Typography>
+            </View>
+          </Pressable>
+        );
+      })}
     </View>
   );
 }

@@ -95,18 +95,15 @@ function Swatches() {
 function Preview() {
   const say = useSay();
   return (
-    <View
-      testID="accent-preview"
-      className="my-1 flex-row items-center justify-between gap-3 rounded-lg bg-tint px-3 py-2"
-    >
-      <Typography strong size="reading" tone="accent" className="shrink">
-        {say("settings.sample")}
-      </Typography>
-      <View className="rounded-full bg-accent px-3 py-1">
+    <View testID="accent-preview" className="my-1 flex-row overflow-hidden rounded-lg bg-tint">
+      <View className="justify-center bg-accent px-3">
         <Typography strong size="small" tone="onAccent">
           {say("settings.preview")}
         </Typography>
       </View>
+      <Typography strong size="reading" tone="accent" className="flex-1 px-3 py-2 text-center">
+        {say("settings.sample")}
+      </Typography>
     </View>
   );
 }
