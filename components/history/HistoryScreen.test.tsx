@@ -9,6 +9,10 @@ import { renderApp } from "@/testing/render-app";
 import { HistoryScreen } from "./HistoryScreen";
 
 jest.mock("expo-router", () => ({ router: { navigate: jest.fn() } }));
+// Metro takes the package's source, whose gesture callbacks become worklets; Jest would not.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
 
 test("a failed read says so, and Retry brings rows that load into Convert", async () => {
   const storage = memoryStore(storedEntries(2));

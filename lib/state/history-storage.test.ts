@@ -29,10 +29,10 @@ describe("size", () => {
 
   test("an input that Swap made longer than the limit is read back", async () => {
     const app = await startApp(memoryStore({}, ANDROID_LIMITS));
-    app.converter().type("K ".repeat(10_000));
+    app.converter().type("Ø ".repeat(10_000));
     app.converter().swap();
     await pass(3_000);
-    expect(await inputsAfterRestart(app.storage)).toEqual(["ज्ञ ".repeat(10_000)]);
+    expect(await inputsAfterRestart(app.storage)).toEqual(["क्र ".repeat(10_000)]);
   });
 });
 
