@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { useRef } from "react";
 import { Pressable, View } from "react-native";
 
 import { useActions } from "@/components/hooks/stores";
@@ -16,21 +15,14 @@ export function HistoryRow({ entry }: { entry: Entry }) {
   const language = useLanguage();
   const { recall, remove } = useActions("history");
   const preview = previewOf(entry.input);
-  const dragged = useRef(false);
 
   function open() {
-    // A browser reports the end of a mouse drag as a click.
-    if (dragged.current) return;
     recall(entry);
     router.navigate("/");
   }
 
   return (
-    <SwipeToDelete
-      subject={entry.key}
-      onDragStart={() => (dragged.current = true)}
-      onDelete={() => remove(entry)}
-    >
+    <SwipeToDelete subject={entry.key} onDelete={() => remove(entry)}>
       <View
         testID="history-row"
         className="flex-row items-center rounded-xl border border-divider bg-card"
@@ -38,7 +30,6 @@ export function HistoryRow({ entry }: { entry: Entry }) {
         <Pressable
           role="button"
           accessibilityHint={say("history.loadHint")}
-          onPressIn={() => (dragged.current = false)}
           onPress={open}
           className="flex-1 select-none gap-0.5 py-2.5 pl-3 active:opacity-70"
         >

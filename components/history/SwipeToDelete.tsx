@@ -1,5 +1,5 @@
-import { useLayoutEffect, useRef, type ReactNode } from "react";
-import { View } from "react-native";
+import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { classes } from "@/components/ui/classes";
@@ -8,7 +8,6 @@ import { Icon } from "@/components/ui/Icon";
 interface SwipeToDeleteProps {
   /** Names what is inside. The list hands a deleted row's views to another entry. */
   subject: string;
-  onDragStart(): void;
   onDelete(): void;
   children: ReactNode;
 }
@@ -16,6 +15,7 @@ interface SwipeToDeleteProps {
 /** Far enough that a slanting scroll deletes nothing. */
 const DELETE_DISTANCE = 96;
 const QUICK_SPRING = { mass: 0.5, stiffness: 1200, damping: 40 };
+const styles = StyleSheet.create({ deaf: { pointerEvents: "none" } });
 
 function Bin({ className }: { className: string }) {
   return (
@@ -28,8 +28,9 @@ function Bin({ className }: { className: string }) {
 const renderLeftBin = () => <Bin className="items-start" />;
 const renderRightBin = () => <Bin className="items-end" />;
 
-export function SwipeToDelete({ subject, onDragStart, onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ subject, onDelete, children }: SwipeToDeleteProps) {
   const swipeable = useRef<SwipeableMethods>(null);
+  const [dragged, setDragged] = useState<string | null>(null);
   useLayoutEffect(() => swipeable.current?.reset(), [subject]);
   return (
     <Swipeable
@@ -40,10 +41,12 @@ export function SwipeToDelete({ subject, onDragStart, onDelete, children }: Swip
       animationOptions={QUICK_SPRING}
       renderLeftActions={renderLeftBin}
       renderRightActions={renderRightBin}
-      onSwipeableOpenStartDrag={onDragStart}
+      onSwipeableOpenStartDrag={() => setDragged(subject)}
+      onSwipeableClose={() => setDragged(null)}
       onSwipeableOpen={onDelete}
     >
-      {children}
+      {/* A browser would report the end of a mouse drag as a click on the row. */}
+      <View style={dragged === subject && styles.deaf}>{children}</View>
     </Swipeable>
   );
 }

@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { phraseIn } from "@/lib/wording";
 import { renderApp } from "@/testing/render-app";

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import { describe, expect, test } from "@jest/globals";
 import { colord } from "colord";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { ACCENT_PRESETS, ACCENT_RANGES } from "./accent";
 import { GROUNDS, paletteFor, schemeOf } from "./palette";

@@ -1,9 +1,18 @@
-import { createStore, del, get, keys, set } from "idb-keyval";
+import { createStore, get, keys, promisifyRequest } from "idb-keyval";
 
 import { SETTINGS_KEY } from "@/lib/settings/format";
 import type { KeyValueStore } from "@/lib/storage/key-value-store";
 
 const database = createStore("hindi-font-converter", "values");
+
+/** Commits at once: a transaction that is left to commit itself is lost if the page closes. */
+function change(step: (values: IDBObjectStore) => void): Promise<void> {
+  return database("readwrite", (values) => {
+    step(values);
+    values.transaction.commit();
+    return promisifyRequest(values.transaction);
+  });
+}
 
 /**
  * localStorage holds about 5 MB, a third of a full history, so entries go to IndexedDB. Settings
@@ -15,10 +24,12 @@ export const storage: KeyValueStore = {
     return (await get<string>(key, database)) ?? null;
   },
   async setItem(key, value) {
-    return key === SETTINGS_KEY ? localStorage.setItem(key, value) : set(key, value, database);
+    if (key === SETTINGS_KEY) return localStorage.setItem(key, value);
+    return change((values) => values.put(value, key));
   },
   async removeItem(key) {
-    return key === SETTINGS_KEY ? localStorage.removeItem(key) : del(key, database);
+    if (key === SETTINGS_KEY) return localStorage.removeItem(key);
+    return change((values) => values.delete(key));
   },
   async getAllKeys() {
     const entries = await keys<string>(database);

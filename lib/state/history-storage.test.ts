@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, jest, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { entryNumber, storedEntries } from "@/lib/history/testing/entries";
 import { inputsAfterRestart, pass, startApp } from "@/lib/history/testing/session";
