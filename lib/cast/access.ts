@@ -1,0 +1,81 @@
+import { Buffer } from "buffer";
+import { parse, serialize } from "cookie";
+
+import type { RandomBytes } from "./device";
+import { LIMITS } from "./limits";
+
+const CODE_DIGITS = 6;
+const DEVANAGARI_ZERO = 0x966;
+
+export interface Caller {
+  /** Tells browsers apart. It grants nothing. */
+  browser: string | null;
+  /** Whether this browser has given this cast's code. */
+  member: boolean;
+}
+
+export type Verdict = "right" | "wrong" | "too-many";
+export type Access = ReturnType<typeof createAccess>;
+
+export function randomHex(randomBytes: RandomBytes, count: number): string {
+  return Buffer.from(randomBytes(count)).toString("hex");
+}
+
+function randomCode(randomBytes: RandomBytes): string {
+  // From 48 bits, the remainder favours no code by more than four parts in a billion.
+  const number = parseInt(randomHex(randomBytes, 6), 16) % 10 ** CODE_DIGITS;
+  return String(number).padStart(CODE_DIGITS, "0");
+}
+
+/** Takes as long wherever the first difference is. */
+function matches(given: string, secret: string): boolean {
+  let difference = given.length ^ secret.length;
+  for (let at = 0; at < secret.length; at++) {
+    difference |= given.charCodeAt(at) ^ secret.charCodeAt(at);
+  }
+  return difference === 0;
+}
+
+/** A code as people type it: spaced, or on a Hindi keyboard. */
+function digitsOf(typed: string): string {
+  return typed
+    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
+    .replace(/\D/g, "");
+}
+
+/** One cast's secrets. Nothing outlives it, so a new cast honours no earlier code or cookie. */
+export function createAccess(randomBytes: RandomBytes, port: number) {
+  const code = randomCode(randomBytes);
+  const key = randomHex(randomBytes, 16);
+  // Browsers share cookies between the ports of a host.
+  const cookieName = `cast${port}`;
+  let misses: { peer: string; at: number }[] = [];
+
+  return {
+    code,
+
+    identify(cookies = ""): Caller {
+      const parts = /^([0-9a-f]{16})\.(\w*)$/.exec(parse(cookies)[cookieName] ?? "");
+      return { browser: parts?.[1] ?? null, member: matches(parts?.[2] ?? "", key) };
+    },
+
+    /** Lax, since Strict is withheld on reloading a page that a link from another site opened. */
+    cookieFor({ browser, member }: Caller): string {
+      const value = `${browser ?? randomHex(randomBytes, 8)}.${member ? key : ""}`;
+      return serialize(cookieName, value, { httpOnly: true, sameSite: "lax", path: "/" });
+    },
+
+    /** Over a limit even the right code is refused, or guessing could simply go on. */
+    guess(typed: string, peer: string): Verdict {
+      const now = Date.now();
+      misses = misses.filter(({ at }) => now - at < LIMITS.guessWindowMs);
+      const own = misses.filter((miss) => miss.peer === peer).length;
+      if (own >= LIMITS.guessesPerAddress || misses.length >= LIMITS.guessesOverall) {
+        return "too-many";
+      }
+      if (matches(digitsOf(typed), code)) return "right";
+      misses.push({ peer, at: now });
+      return "wrong";
+    },
+  };
+}

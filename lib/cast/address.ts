@@ -1,0 +1,13 @@
+import { z } from "zod";
+
+const ipv4 = z.ipv4();
+
+/** Whether this names one interface. The socket libraries take "" and 0.0.0.0 for all of them. */
+export function isOneAddress(address: unknown): address is string {
+  const parsed = ipv4.safeParse(address);
+  return parsed.success && !parsed.data.startsWith("0.");
+}
+
+export function castUrl(address: string, port: number, code: string | null): string {
+  return `http://${address}:${port}/${code === null ? "" : `?code=${code}`}`;
+}
