@@ -1,8 +1,12 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
+import { createServer, type IncomingMessage } from "node:http";
 import type { AddressInfo } from "node:net";
 
 import sirv from "sirv";
+
+import { LENDER_PATH } from "@/lib/cast/lending";
+
+import { createLender } from "./lender";
 
 export interface PreviewOptions {
   /** The folder that holds the web build. */
@@ -20,13 +24,62 @@ export interface Preview {
 
 const HOST = "127.0.0.1";
 
+/** The app has inline styles, shows pictures from memory, and reads them in a WebAssembly worker. */
+function policyFor(host: string): string {
+  return [
+    "default-src 'self'",
+    "script-src 'self' 'wasm-unsafe-eval'",
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' blob: data:",
+    "worker-src 'self' blob:",
+    `connect-src 'self' ws://${host} blob: data:`,
+    "object-src 'none'",
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join("; ");
+}
+
+/** The request's Host, if it is ours. A site that points its own name at loopback has another. */
+function ownHost({ headers, socket }: IncomingMessage): string | undefined {
+  const port = socket.localPort === 80 ? "" : `:${socket.localPort}`;
+  return [HOST + port, `localhost${port}`].find((host) => host === headers.host);
+}
+
 /** Serves the web build on loopback. Rejects with Node's own error when the port cannot be had. */
-export async function startPreview({ root, port }: PreviewOptions): Promise<Preview> {
-  const server = createServer(sirv(root, { single: true, etag: true, maxAge: 0 }));
+export async function startPreview({ root, port, castAddress }: PreviewOptions): Promise<Preview> {
+  const lender = createLender(castAddress);
+  // It lists the root's files once and serves only those, so no path can lead outside.
+  const serveFile = sirv(root, { single: true, etag: true, maxAge: 0 });
+
+  const server = createServer((request, response) => {
+    const host = ownHost(request);
+    if (!host) return void response.writeHead(403).end(`Open the preview at ${HOST}.`);
+    response.setHeader("Content-Security-Policy", policyFor(host));
+    response.setHeader("Cross-Origin-Resource-Policy", "same-origin");
+    response.setHeader("X-Content-Type-Options", "nosniff");
+    // Nothing here needs ranges, and sirv throws on one that runs backwards.
+    delete request.headers.range;
+    if (request.url !== LENDER_PATH) return serveFile(request, response);
+    response.writeHead(200, { "Content-Type": "application/json", "Cache-Control": "no-store" });
+    response.end(JSON.stringify(lender.info()));
+  });
+
+  server.on("upgrade", (request, socket, head) => {
+    socket.on("error", () => socket.destroy());
+    const host = ownHost(request);
+    const [path, query] = (request.url ?? "").split("?");
+    // Any site may open a WebSocket to loopback, but the browser says which site it is.
+    const ours = host && request.headers.origin === `http://${host}` && path === LENDER_PATH;
+    if (ours && lender.upgrade(request, new URLSearchParams(query), socket, head)) return;
+    socket.end("HTTP/1.1 403 Forbidden\r\nConnection: close\r\n\r\n", () => socket.destroy());
+  });
+
   await once(server.listen(port, HOST), "listening");
   return {
     url: `http://${HOST}:${(server.address() as AddressInfo).port}`,
     async close() {
+      lender.close();
       server.close().closeAllConnections();
       await once(server, "close");
     },
