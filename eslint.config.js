@@ -47,6 +47,8 @@ const features = ["convert", "history", "formula", "settings", "voice", "scan", 
 module.exports = defineConfig([
   { ignores: ["dist", "android", "ios", ".expo", "test-results"] },
   expo,
+  // Without this, `@/` is not resolved in a checkout whose path has brackets.
+  { settings: { "import/resolver": { typescript: { project: "tsconfig.json" } } } },
   { rules: { "import/no-cycle": ["error", { ignoreExternal: true }] } },
   ...Object.entries(domains).map(([name, uses]) =>
     layer([`lib/${name}/**`], [...[name, ...uses].map(inLib), "assets"], viewPackages),

@@ -59,7 +59,7 @@ test("the user overrules the guesses at English", async ({ page }) => {
   await input(page).fill(";g Online Form dk tax");
   await expect(output(page)).toHaveText("यह Online Form का जंग");
 
-  for (const _letter of "tax") await input(page).press("Shift+ArrowLeft");
+  for (let letters = 0; letters < 3; letters++) await input(page).press("Shift+ArrowLeft");
   await button(page, "Keep as English").click();
   await expect(output(page)).toHaveText("यह Online Form का tax");
 
