@@ -30,7 +30,7 @@ export const Note = {
   sibilant: 1,
   /** Punctuation that depends on its place in the word. */
   punctuation: 2,
-  /** A digit or other key that numbers and list markers are made of. */
+  /** A digit or bracket, which numbers, list markers and asides in English have. */
   figure: 4,
   /** No key of the font. */
   foreign: 8,
@@ -83,7 +83,7 @@ function glyphOf(entry: VariantEntry): Glyph {
     return { role, letters: standIn, signs, notes: Note.sibilant };
   }
   if ("%AßÞ".includes(key)) return { role, letters, signs, notes: Note.punctuation };
-  const isFigure = entry.category === "digit" || key === "(";
+  const isFigure = entry.category === "digit" || "()¼".includes(key);
   return { role, letters, signs, notes: isFigure ? Note.figure : 0 };
 }
 

@@ -3,11 +3,12 @@
  * form a chain, and the likeliest labelling of the chain wins (Viterbi): each part that is kept
  * earns its odds, and each change of font costs a little.
  */
-import { partReaderFor, type Part, type PartReader } from "./parts";
+import { CHANGE, linkParts, type Link, type Words } from "./chain";
+import { partReaderFor, type Part } from "./parts";
 import { SURE } from "./shapes";
 import { isLineEnd } from "./text";
 import type { Variant } from "./types";
-import { canTakeSign, wordReaderFor, type Word, type WordReader } from "./words";
+import { wordReaderFor, type Word } from "./words";
 
 export interface KeptRange {
   start: number;
@@ -16,29 +17,12 @@ export interface KeptRange {
   latin: boolean;
 }
 
-/** A block cut into words. */
-export interface Words {
-  source: string;
-  words: readonly Word[];
-  starts: readonly number[];
-  /** The indexes of the words that are not plain. */
-  unusual: readonly number[];
-}
-
-/** The cost of a change of font, in log-odds. */
-const CHANGE = { atSpace: 3, inWord: 4, atSeparator: 1.5, atLineEnd: 2.5 };
 /** No neighbours can make English of a word below this. */
 const SURELY_HINDI = -2 * CHANGE.atSpace - 1;
 /** A line with this many English words, and no sure Hindi, is taken to be English to its ends. */
 const ENGLISH_LINE = 3;
 
-interface Link {
-  part: Part;
-  start: number;
-  odds: number;
-  /** The cost of changing font just before it. */
-  change: number;
-}
+const mayBeLatin = ({ odds }: Part) => odds > 0;
 
 export function findKept(text: Words, variant: Variant, guessing: boolean): KeptRange[] {
   const { source, words, starts } = text;
@@ -51,7 +35,7 @@ export function findKept(text: Words, variant: Variant, guessing: boolean): Kept
   const ranges: KeptRange[] = [];
   let last = -1;
   for (const index of text.unusual) {
-    if (index <= last || !parts.whole(words[index]!.keys).some(({ odds }) => odds > 0)) continue;
+    if (index <= last || !parts.whole(words[index]!.keys).some(mayBeLatin)) continue;
     let first = index;
     while (!startsLine(first) && mayBeKept(words[first - 1]!)) first--;
     for (last = index; !startsLine(last + 1) && mayBeKept(words[last + 1]!);) last++;
@@ -65,38 +49,6 @@ export function findKept(text: Words, variant: Variant, guessing: boolean): Kept
     collectRanges(chain, kept, ranges);
   }
   return ranges;
-}
-
-function linkParts(text: Words, first: number, last: number, parts: PartReader, read: WordReader) {
-  const { source, words, starts } = text;
-  const chain: Link[] = [];
-  let previous: Part | undefined;
-  for (let index = first; index <= last; index++) {
-    const word = words[index]!;
-    let start = starts[index]!;
-    const isOpen = isLineEnd(source, start + word.keys.length);
-    let change = CHANGE.atSpace;
-    for (const part of isOpen ? parts.open(word.keys) : parts.whole(word.keys)) {
-      let odds = part.odds;
-      if (word.headless && start === starts[index] && index > 0 && !isLineEnd(source, start - 1)) {
-        odds = Math.min(odds, strayOdds(words[index - 1]!, part, read));
-      }
-      if (part.odds === -SURE || previous?.odds === -SURE) change = CHANGE.atSeparator;
-      chain.push({ part, start, odds, change });
-      previous = part;
-      start += part.keys.length;
-      change = CHANGE.inWord;
-    }
-  }
-  return chain;
-}
-
-/** The odds that a part is English, rather than the end of the word before a stray space. */
-function strayOdds(before: Word, part: Part, read: WordReader): number {
-  if (!canTakeSign(before) || before.odds > 5) return SURE;
-  const joined = read(before.keys + part.keys);
-  if (joined.faults > 0) return SURE;
-  return joined.odds - Math.min(before.odds, 0) + 4;
 }
 
 function keepUnicodeOnly(chain: Link[]) {

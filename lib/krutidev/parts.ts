@@ -1,14 +1,15 @@
 /** Cuts a word into the parts that could each be in their own font, and weighs each part. */
 import { englishOdds, listedOdds, SEPARATORS } from "./key-model";
 import { memoize, memoizeWords } from "./memo";
-import { findAddress, shapeOdds, SURE } from "./shapes";
+import { findAddress, isLoneMark, latinEnds, LIKELY, shapeOdds, SURE } from "./shapes";
 import { DEVANAGARI, LATIN_LETTER } from "./text";
 import type { Variant } from "./types";
 import { wordReaderFor, type WordReader } from "./words";
 
 export interface Part {
   keys: string;
-  kind: "letters" | "figures" | "separator" | "unicode";
+  /** A `break` is punctuation beside which typists often change font. */
+  kind: "letters" | "figures" | "break" | "unicode";
   /** The log-odds that it is not KrutiDev. */
   odds: number;
 }
@@ -20,56 +21,61 @@ export interface PartReader {
 }
 
 /** Separators that English uses too. The others, such as ¼, are always KrutiDev. */
-const SEPARATOR_ODDS: Record<string, number> = { "-": -0.3, "&": -1, "%": -1, "*": -1, $: -1 };
-const AT_SEPARATOR = new RegExp(`(\\d%(?!\\d)|[${SEPARATORS.replace(/[\]\\]/g, "\\$&")}])`);
+const SHARED_SEPARATORS = "-&%*$";
+const PIECES = [
+  "\\d+%(?!\\d)", // a percentage
+  "A+\\d+A+$", // a verse number between dandas
+  "[._]{3,}[._…]*", // a line to write on
+  "[–—](?=\\d)|(?<=\\d)[–—](?![a-z])", // a dash beside a number
+  `[${SEPARATORS.replace(/[\]\\]/g, "\\$&")}]`,
+];
+const AT_PIECE = new RegExp(`(${PIECES.join("|")})`);
 /** Unicode Hindi, with the punctuation and digits that touch it. */
-const AT_UNICODE = /([^A-Za-z\u00a1-\u00ff]*[\u0900-\u097f][^A-Za-z\u00a1-\u00ff]*)/;
+const AT_UNICODE =
+  /((?:^|(?<=[A-Za-z\u00a1-\u00ff]))[^A-Za-z\u00a1-\u00ff\u0900-\u097f]*[\u0900-\u097f][^A-Za-z\u00a1-\u00ff]*)/;
+
 /** One English word, with its own punctuation. */
-const ONE_WORD = /^[("'“‘[]*[A-Za-z][a-z]*[.,;:!?)"'”’]*$/;
-const OWN_PUNCTUATION = /^[("'“‘[]+|[.,;:!?)"'”’]+$/g;
-/** Where the font may change without a separator: at Latin punctuation, or beside capitals. */
-const FONT_CHANGES = /[.,:/()]|[A-Z]{2,}|\d+/g;
+const ONE_WORD = /^[("'“‘[]*([A-Za-z][a-z]*)[.,;:!?)"'”’]*$/;
+/** That punctuation also spells Hindi, so a listed word is less sure with it. */
+const PUNCTUATED = -3;
+
+/** Where the font may change without a separator: at Latin punctuation, capitals or digits. */
+const FONT_CHANGES = /[.,:/()]+|[A-Z]{3,}|\d+/g;
+/** Words with faults are tried at all of those; others not at the keys that Hindi is full of. */
+const RARE_IN_HINDI = /^(?:[.,:/()]+|[^SWZ\d]+)$/;
 const LONGEST_GLUED = 48;
 /** Each side of such a change must be this clear. */
 const CLEAR = 5;
 
-function wordOdds(keys: string, read: WordReader): number {
-  const { odds } = read(keys);
-  if (!ONE_WORD.test(keys)) return odds;
-  const bare = keys.replace(OWN_PUNCTUATION, "");
-  return bare === keys ? odds : Math.max(odds, (listedOdds(bare) ?? -SURE) - 3);
-}
-
 function weigh(keys: string, read: WordReader): Part {
   const kind = LATIN_LETTER.test(keys) ? "letters" : "figures";
-  return { keys, kind, odds: shapeOdds(keys) ?? wordOdds(keys, read) };
+  const { odds } = read(keys);
+  const bare = ONE_WORD.exec(keys)?.[1] ?? keys;
+  const listed = bare === keys ? undefined : listedOdds(bare);
+  return { keys, kind, odds: shapeOdds(keys) ?? Math.max(odds, (listed ?? -SURE) + PUNCTUATED) };
 }
+
+const mark = (keys: string, odds: number): Part[] => (keys ? [{ keys, kind: "break", odds }] : []);
 
 /** English and Hindi typed with nothing between them, as in `Form.izi=` or `PDFesa`. */
 function splitGlued(whole: Part, read: WordReader): Part[] {
   const { keys } = whole;
-  if (whole.kind !== "letters" || keys.length < 4 || keys.length > LONGEST_GLUED) return [whole];
-  if (read(keys).plain || !/[a-z]/.test(keys) || ONE_WORD.test(keys)) return [whole];
-
-  if (/[a-z\d)]A$/.test(keys)) {
-    const sentence = splitGlued(weigh(keys.slice(0, -1), read), read);
-    if (sentence[sentence.length - 1]!.odds < CLEAR)
-      return sentence.length > 1 ? [...sentence, danda] : [whole];
-    return [...sentence, danda];
-  }
-
+  const isWellFormed = read(keys).faults === 0;
   let best = [whole];
-  let bestGain = Math.abs(whole.odds) + CLEAR;
-  FONT_CHANGES.lastIndex = 0;
-  for (let match; (match = FONT_CHANGES.exec(keys));) {
-    for (const at of [match.index, match.index + match[0].length]) {
+  let bestGain = 0;
+  for (const { 0: change, index } of keys.matchAll(FONT_CHANGES)) {
+    if (isWellFormed && !RARE_IN_HINDI.test(change)) continue;
+    for (const at of [index, index + change.length]) {
       if (at === 0 || at === keys.length) continue;
       const left = weigh(keys.slice(0, at), read);
       const right = weigh(keys.slice(at), read);
       const [hindi, english] = left.odds < right.odds ? [left, right] : [right, left];
-      const gain = english.odds - hindi.odds;
-      if (hindi.odds > -CLEAR || english.odds < CLEAR || gain <= bestGain) continue;
-      if (read(hindi.keys).faults > 0) continue;
+      if (hindi.odds > -CLEAR || english.odds < CLEAR || read(hindi.keys).faults > 0) continue;
+      // What marks the change belongs to the English. Only a faulty word may have it otherwise.
+      const ownsChange = english.keys.includes(change);
+      if (english.keys.length < 3 || (isWellFormed && !ownsChange)) continue;
+      const gain = english.odds - hindi.odds + (ownsChange ? CLEAR : 0);
+      if (gain <= bestGain) continue;
       best = [left, right];
       bestGain = gain;
     }
@@ -77,30 +83,52 @@ function splitGlued(whole: Part, read: WordReader): Part[] {
   return best;
 }
 
-const danda: Part = { keys: "A", kind: "separator", odds: -SURE };
+/** Keys with no separator among them. */
+function splitRun(keys: string, read: WordReader): Part[] {
+  const whole = weigh(keys, read);
+  const isSimple =
+    read(keys).plain || (whole.odds > CLEAR && (ONE_WORD.test(keys) || !/[a-z]/.test(keys)));
+  if (isSimple || whole.odds === LIKELY || keys.length > LONGEST_GLUED) return [whole];
+
+  if (/[a-z\d)]A$/.test(keys)) {
+    const sentence = splitRun(keys.slice(0, -1), read);
+    return sentence.some(({ odds }) => odds > 0) ? [...sentence, ...mark("A", -SURE)] : [whole];
+  }
+  const { before, after } = latinEnds(keys);
+  if (before + after > 0) {
+    const end = keys.length - after;
+    const inside = splitRun(keys.slice(before, end), read);
+    return [...mark(keys.slice(0, before), LIKELY), ...inside, ...mark(keys.slice(end), LIKELY)];
+  }
+  return keys.length > 3 ? splitGlued(whole, read) : [whole];
+}
+
+function weighPiece(piece: string): Part {
+  if (SHARED_SEPARATORS.includes(piece)) return { keys: piece, kind: "figures", odds: -0.5 };
+  if (piece.endsWith("%")) return { keys: piece, kind: "figures", odds: 0 };
+  return { keys: piece, kind: "break", odds: /^[._–—]/.test(piece) ? LIKELY : -SURE };
+}
 
 function splitKeys(keys: string, read: WordReader): Part[] {
-  const address = findAddress(keys);
-  if (address) {
-    return [
-      ...splitKeys(keys.slice(0, address.start), read),
-      { keys: keys.slice(address.start, address.end), kind: "letters", odds: SURE },
-      ...splitKeys(keys.slice(address.end), read),
-    ];
-  }
   const parts: Part[] = [];
-  for (const piece of keys.split(AT_SEPARATOR)) {
-    if (piece === "") continue;
-    if (piece.length === 1 && SEPARATORS.includes(piece)) {
-      parts.push({ keys: piece, kind: "separator", odds: SEPARATOR_ODDS[piece] ?? -SURE });
-    } else {
-      parts.push(...splitGlued(weigh(piece, read), read));
-    }
+  let rest = keys;
+  for (;;) {
+    const address = findAddress(rest);
+    rest
+      .slice(0, address?.start)
+      .split(AT_PIECE)
+      .forEach((piece, at) => {
+        if (at % 2 === 1) parts.push(weighPiece(piece));
+        else if (piece !== "") parts.push(...splitRun(piece, read));
+      });
+    if (!address) return parts;
+    parts.push({ keys: rest.slice(address.start, address.end), kind: "letters", odds: SURE });
+    rest = rest.slice(address.end);
   }
-  return parts;
 }
 
 function splitWord(keys: string, read: WordReader): Part[] {
+  if (isLoneMark(keys)) return [{ keys, kind: "figures", odds: LIKELY }];
   if (!DEVANAGARI.test(keys)) return splitKeys(keys, read);
   const pieces = LATIN_LETTER.test(keys) ? keys.split(AT_UNICODE) : [keys];
   return pieces.flatMap((piece): Part[] =>
@@ -113,9 +141,11 @@ function splitWord(keys: string, read: WordReader): Part[] {
 /** A beginning that Hindi could complete is not English, unless its neighbours are. */
 function leaveOpen(parts: readonly Part[], read: WordReader): readonly Part[] {
   const last = parts[parts.length - 1];
-  if (!last || last.odds <= 0 || last.odds >= SURE) return parts;
-  const odds = last.keys.length === 1 ? 0 : englishOdds(last.keys, read(last.keys).faults, true);
-  return odds < last.odds ? [...parts.slice(0, -1), { ...last, odds: Math.max(odds, 0) }] : parts;
+  if (!last || last.odds <= 0 || last.odds === SURE) return parts;
+  const isOneKey = last.keys.length === 1 && last.kind !== "break";
+  if (!isOneKey && (last.kind !== "letters" || /[\d()]/.test(last.keys))) return parts;
+  const odds = isOneKey ? 0 : englishOdds(last.keys, read(last.keys).faults, true);
+  return odds < last.odds ? [...parts.slice(0, -1), { ...last, odds: Math.max(odds, 0.1) }] : parts;
 }
 
 export const partReaderFor = memoize((variant: Variant): PartReader => {

@@ -1,9 +1,10 @@
 import { Note, Role, type Glyphs } from "./glyphs";
+import { memoize } from "./memo";
 import { HALANT, MATRAS, NUKTA, RAKAR, REPH, Sign, spellSigns } from "./syllable";
 
 export interface Reading {
   text: string;
-  /** Syllables that break the grammar: signs with no letter, or a half form left unfinished. */
+  /** Syllables that break the grammar: signs with no letter, two matras, a half form left open. */
   faults: number;
   /** The `Note` bits of all its keys. */
   notes: number;
@@ -22,11 +23,16 @@ const BUILT_VOWELS = new Map([
 
 // Plain constants, since Hermes pays for every property that it reads in the loop below.
 const { letter: LETTER, sign: SIGN, half: HALF, leadingSign: LEADING, symbol: SYMBOL } = Role;
+const { vowel: VOWEL, subjoined: SUBJOINED } = Role;
 const { stem: STEM, halant: VISIBLE_HALANT, reph: HAS_REPH } = Sign;
 const TRAILING_MATRAS = MATRAS & ~Sign.shortI;
 const NOTHING = -1;
 
-const spelledSigns = new Array<string | undefined>(HAS_REPH).fill(undefined);
+const HAS_MATRA = /[ा-्]/;
+
+const signsText = memoize(spellSigns);
+/** Fills with the sets of signs, without reph, that the grammar allows. */
+const regularSigns = new Array<string | undefined>(HAS_REPH).fill(undefined);
 
 /** Reads KrutiDev keys as Unicode in one pass, a syllable at a time. */
 export function readKeys(keys: string, glyphs: Glyphs): Reading {
@@ -54,7 +60,7 @@ export function readKeys(keys: string, glyphs: Glyphs): Reading {
       continue;
     }
     if (role === LETTER || role === HALF) {
-      if (role === HALF) notes |= glyph!.notes;
+      notes |= glyph!.notes;
       const joins = base === LETTER ? signs & VISIBLE_HALANT : base === HALF || base === LEADING;
       if (joins && !(signs & TRAILING_MATRAS)) {
         cluster += base === LEADING ? glyph!.letters : HALANT + glyph!.letters;
@@ -70,19 +76,23 @@ export function readKeys(keys: string, glyphs: Glyphs): Reading {
     } else if (role === Role.invisible) {
       invisibles += glyph!.letters;
       continue;
-    } else if (role === Role.subjoined || role === Role.nukta) {
-      cluster = role === Role.nukta ? withNukta(cluster) : withSubjoined(cluster, glyph!.letters);
-      if (base !== LETTER && base !== HALF) base = SIGN;
-      else if (glyph!.signs) base = HALF;
+    } else if ((role === SUBJOINED || role === Role.nukta) && (base === LETTER || base === HALF)) {
+      cluster = role === SUBJOINED ? withSubjoined(cluster, glyph!.letters) : withNukta(cluster);
+      if (glyph!.signs) base = HALF;
       continue;
     }
 
     // 2. Any other key ends it.
-    if (base === LETTER && signs < HAS_REPH) {
-      text += signs === 0 ? cluster : cluster + (spelledSigns[signs] ?? signsText(signs));
+    const regular = base === LETTER ? regularSigns[signs] : undefined;
+    if (regular !== undefined) {
+      text += cluster + regular;
+    } else if (base === VOWEL && signs === 0) {
+      text += cluster;
     } else if (base !== NOTHING) {
-      if (base !== LETTER && base !== Role.vowel) faults++;
-      text += spellSyllable(cluster, signs, base);
+      const syllable = spellSyllable(cluster, signs, base);
+      if (base === LETTER ? !isRegular(signs) : base !== VOWEL || HAS_MATRA.test(syllable))
+        faults++;
+      text += syllable;
     }
     if (invisibles !== "") {
       text += invisibles;
@@ -104,9 +114,11 @@ export function readKeys(keys: string, glyphs: Glyphs): Reading {
   return { text, faults, notes };
 }
 
-function signsText(signs: number): string {
-  const withoutReph = signs & ~HAS_REPH;
-  return (spelledSigns[withoutReph] ??= spellSigns(withoutReph));
+function isRegular(signs: number): boolean {
+  const text = signsText(signs);
+  const matras = text.length - (signs & (Sign.anusvara | Sign.candrabindu) ? 1 : 0);
+  if (matras <= 1 && signs < HAS_REPH) regularSigns[signs] = text;
+  return matras <= 1;
 }
 
 function spellSyllable(cluster: string, signs: number, base: number): string {
@@ -114,7 +126,7 @@ function spellSyllable(cluster: string, signs: number, base: number): string {
   // A matra shows that a half form was meant as the full letter.
   const staysHalf = base === HALF && !(signs & TRAILING_MATRAS);
   const tail = signsText(staysHalf ? signs | VISIBLE_HALANT : signs);
-  if (base !== Role.vowel) return reph + cluster + tail;
+  if (base !== VOWEL) return reph + cluster + tail;
   // The hook of ई is the reph's picture.
   if (reph && (cluster === "इ" || cluster === "ई")) return "ई" + tail;
   const built = tail && BUILT_VOWELS.get(cluster + tail[0]);

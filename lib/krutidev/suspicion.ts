@@ -4,13 +4,13 @@ import { DEVANAGARI, LATIN_LETTER, splitWords } from "./text";
 import type { Suspicion, Variant } from "./types";
 import { wordReaderFor, type Word } from "./words";
 
-/** Chanakya fonts draw क and फ as व and प, then their matra, then a hook typed Q. */
-const CHANAKYA = /o[sSqw`]a?Q|iQ/g;
+/** Chanakya fonts draw क and फ as व and प, then their matra, then a hook typed Q; and ध without a stem. */
+const CHANAKYA = /o[sSqw`]a?Q|iQ|f\/[dlr]/g;
 /** Unlike any English word: a capital or one of the upper keys after a small letter. */
 const NOT_ENGLISH = /[a-z][A-Z[\]{}|]|[\u00a1-\u00bb\u00c0-\u00ff]/;
 
 export function countChanakya(source: string): number {
-  return source.includes("Q") ? (source.match(CHANAKYA)?.length ?? 0) : 0;
+  return source.match(CHANAKYA)?.length ?? 0;
 }
 
 /** Counts a word of KrutiDev input that was not plainly Hindi. */

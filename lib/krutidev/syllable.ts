@@ -37,18 +37,18 @@ export const Sign = {
 
 export const MATRAS = Sign.halant - 1;
 
-/** Each sign with the pictures that make it up, in Unicode order, compound ones first. */
+/** Each sign with the pictures that make it up, in the order that they are spelt. */
 const SIGNS: readonly (readonly [string, number])[] = [
+  ["ु", Sign.shortU],
+  ["ू", Sign.longU],
+  ["ृ", Sign.shortR],
+  ["ॄ", Sign.longR],
   ["ॉ", Sign.stem | Sign.candraO],
   ["ौ", Sign.stem | Sign.ai],
   ["ो", Sign.stem | Sign.e],
   ["ा", Sign.stem],
   ["ि", Sign.shortI],
   ["ी", Sign.longI],
-  ["ु", Sign.shortU],
-  ["ू", Sign.longU],
-  ["ृ", Sign.shortR],
-  ["ॄ", Sign.longR],
   ["ै", Sign.ai],
   ["े", Sign.e],
   ["ॅ", Sign.candra],

@@ -1,6 +1,7 @@
 import { emptyTally, type ConvertedBlock, type Tally } from "./block";
 import { overrule } from "./choices";
-import { findKept, type KeptRange, type Words } from "./kept";
+import type { Words } from "./chain";
+import { findKept, type KeptRange } from "./kept";
 import { isDoubtful, voteOf, type Sibilant } from "./sibilants";
 import { countChanakya, countUnusual } from "./suspicion";
 import { splitWords } from "./text";

@@ -1,6 +1,6 @@
 import { entriesFor } from "./mapping";
 import { memoize, memoizeWords } from "./memo";
-import { HALANT, isConsonant, RAKAR } from "./syllable";
+import { HALANT, isConsonant, RAKAR, REPH } from "./syllable";
 import type { Variant } from "./types";
 
 /** The keys that a variant's typists use. */
@@ -30,6 +30,8 @@ export const keyboardFor = memoize((variant: Variant): Keyboard => {
   for (const [mark, nearest] of Object.entries(NEAREST)) {
     if (!pieces.has(mark)) pieces.set(mark, [...nearest].map((char) => pieces.get(char)).join(""));
   }
+  // The reph's key is no half form of र.
+  pieces.delete(REPH);
   // Fonts without Latin digits draw Devanagari ones from the same keys.
   for (const digit of "0123456789") pieces.set(digit, digit);
 

@@ -13,6 +13,21 @@ import {
   rarerEnglish,
 } from "./samples";
 
+/** Short words that frequency decides, which the lists do not record. */
+const CHOSEN: readonly (readonly [number, string])[] = [
+  [8, "ii iii iv vi vii viii xii xiii xiv xv xvi xvii xviii xix xx"],
+  [8, "kg km cm mm mg gm ppm pH hrs am pm etc viz vs u/s s/o w/o d/o c/o e.g. i.e."],
+  [5.75, "i"],
+  [4, "ix xi B"],
+  [2, "V"],
+  [0.5, "A x"],
+  [-0.5, "e"],
+  [-7, "o u"],
+];
+
+/** Hindi has far more words than the lists hold, so a well-formed unknown one leans that way. */
+const WELL_FORMED_PRIOR = -2;
+
 const faultsOf = (keys: string) => readKeys(keys, glyphsFor("010")).faults;
 
 function featuresOf(keys: string, open = false): number[] {
@@ -42,14 +57,17 @@ function listWords(weights: Int8Array): Record<string, string> {
   for (const word of english) {
     if (word.length < 2) continue;
     const isCommon = common.has(word.toLowerCase());
-    const wanted = word.length > 3 ? (isCommon ? 8 : 4) : isCommon ? 4 : 1;
+    const odds = oddsOf(word);
     if (hindi.has(word)) listed.set(word, isCommon ? -1 : -3);
-    else if (oddsOf(word) < wanted - 1.5) listed.set(word, wanted);
+    else if (odds < (isCommon ? 6.5 : 1))
+      listed.set(word, Math.min(8, Math.round(odds + (isCommon ? 7 : 4))));
   }
   for (const word of hindi) {
-    if (!english.has(word) && word.length > 1 && faultsOf(word) === 0 && oddsOf(word) > -2)
-      listed.set(word, -4);
+    if (!english.has(word) && word.length > 1 && faultsOf(word) === 0 && oddsOf(word) > -4)
+      listed.set(word, -6);
   }
+
+  for (const [odds, words] of CHOSEN) for (const word of words.split(" ")) listed.set(word, odds);
 
   const words: Record<string, string> = {};
   for (const [word, odds] of [...listed].sort())
@@ -58,8 +76,9 @@ function listWords(weights: Int8Array): Record<string, string> {
 }
 
 export function buildKeyModel() {
-  const weights = packWeights(
-    fit(draw, { size: KEY_FEATURES, examples: 6_000_000, rate: 0.2, decay: 0.00005 }),
-  );
+  const fitted = fit(draw, { size: KEY_FEATURES, examples: 12_000_000, rate: 0.3, decay: 0.00002 });
+  const [wellFormed] = featuresOf("d");
+  fitted[wellFormed!]! += WELL_FORMED_PRIOR;
+  const weights = packWeights(fitted);
   return { weights, words: listWords(unpackWeights(weights)) };
 }

@@ -19,6 +19,8 @@ export const hindiWords = [
 export const commonEnglish = scowlWords(
   "english-words.10",
   "english-words.20",
+"english-upper.10",
+"english-upper.35",
   "british-words.10",
   "british-words.20",
   "american-words.10",
@@ -69,7 +71,7 @@ const hindiWord = mixture(
   [25, from(counted.length > 0 ? counted : hindiWords.filter((word) => word.length < 4))],
   [35, from(hindiWords)],
   [30, from(typed(devanagariWords("mar")))],
-  [4, from(typed(devanagariWords("san").filter((word) => word.length < 9)))],
+  [10, from(typed(devanagariWords("san").filter((word) => word.length < 10)))],
 );
 const initial = () => typed([/^.(?:्.)*[ा-ौ]?ं?/.exec(anyOf(hindiLetters))![0]])[0] ?? "d";
 const hindiLetters = devanagariWords("hin");
@@ -81,7 +83,7 @@ export const halfTyped = () => {
 
 const hindiStem = mixture(
   [90, () => withHabits(hindiWord())],
-  [1.5, () => hindiWord() + hindiWord()],
+  [4, () => hindiWord() + hindiWord()],
   [
     1.5,
     () =>
@@ -128,6 +130,8 @@ const englishStem = mixture(
   ],
   [0.5, () => number() + anyOf([acronym(), anyOf(CAPITALS)])],
   [0.5, () => cased() + anyOf(["", "", ".", ",", "_", "(", ":"]) + capitalised(englishWord())],
+  [0.3, () => `${anyOf(CAPITALS)}.${englishWord()}`],
+  [0.3, () => capitals(2).join(".").toLowerCase() + anyOf([".", ""])],
   [0.4, () => acronym() + anyOf(["s", "s", "'s"])],
   [0.4, () => cased() + anyOf(["'s", "’s"])],
 );
