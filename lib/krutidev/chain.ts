@@ -1,4 +1,5 @@
 /** The parts of neighbouring words in a row, each with its odds in that company. */
+import { englishOdds } from "./key-model";
 import type { Part, PartReader } from "./parts";
 import { LIKELY, SURE } from "./shapes";
 import { isDigit, isLineEnd } from "./text";
@@ -8,7 +9,7 @@ import { canTakeSign, type Word, type WordReader } from "./words";
 export interface Words {
   source: string;
   words: readonly Word[];
-  starts: readonly number[];
+  starts: Int32Array;
   /** The indexes of the words that are not plain. */
   unusual: readonly number[];
 }
@@ -28,27 +29,37 @@ const STRAY_SPACE = 4;
 /** A word with these odds is English enough to lend its reading to a letter beside it. */
 const ENGLISH = 4;
 
+const AMPERSAND = /(?:\s&\s|\b[A-Z]{1,2}&[A-Z])$/;
+
 /** The odds that a word and the next are English, rather than one word with a stray space. */
 function strayOdds({ source, words, starts }: Words, index: number, read: WordReader): number {
   const head = words[index];
   const tail = words[index + 1];
-  if (!head || !tail?.headless || isLineEnd(source, starts[index + 1]! - 1)) return SURE;
+  if (!tail?.headless || !head || isLineEnd(source, starts[index + 1]! - 1)) return SURE;
   if (!canTakeSign(head) || (head.odds > ENGLISH && head.keys.length > 2)) return SURE;
+  if (tail.odds > 2 * CHANGE.atSpace && tail.keys.length > 4) return SURE;
   const joined = read(head.keys + tail.keys);
   if (joined.faults > 0) return SURE;
   // What the tail adds counts too: a Hindi head must not carry an English word in.
-  return Math.max(joined.odds, joined.odds - head.odds - STRAY_SPACE) + STRAY_SPACE;
+  const odds = englishOdds(joined.keys, 0, {});
+  return Math.max(odds + STRAY_SPACE, odds - englishOdds(head.keys, 0, {}));
 }
 
 /** Keys that mean one thing or another by what is beside them. */
 function oddsInPlace(part: Part, start: number, source: string, chain: readonly Link[]): number {
   const previous = chain[chain.length - 1];
   switch (part.keys) {
-    case "A": // A danda, unless it labels something.
+    case "A": // A danda, unless it labels something or begins a sentence.
       if (previous?.part.keys === "¼" || previous?.part.keys === "&") return LIKELY;
       if (source[start + 1] === "-" && isDigit(source.charCodeAt(start + 2))) return ENGLISH;
-      if (isLineEnd(source, start - 1)) return 1;
-      return previous?.part.kind === "letters" && previous.odds > ENGLISH ? 1 : -ENGLISH;
+      if (isLineEnd(source, start - 1) || previous?.part.keys === "-") return 1;
+      return source[start - 1]!.trim() === "" &&
+        previous?.part.kind === "letters" &&
+        previous.odds > ENGLISH
+        ? 1
+        : -LIKELY;
+    case "&": // A hyphen, unless it stands alone or between initials: R&D.
+      return AMPERSAND.test(source.slice(Math.max(0, start - 3), start + 2)) ? part.odds : -SURE;
     case "x": // Times, between numbers.
     case "X":
       return isDigit(source.charCodeAt(start - 2)) && isDigit(source.charCodeAt(start + 2))
@@ -88,7 +99,7 @@ export function linkParts(
       : parts.whole(keys)) {
       const odds = part.keys.length === 1 ? oddsInPlace(part, start, source, chain) : part.odds;
       if (afterBreak || part.kind === "break") change = CHANGE.atBreak;
-      chain.push({ part, start, odds: odds < SURE ? Math.min(odds, most) : odds, change });
+      chain.push({ part, start, odds: most < odds && odds < SURE ? most : odds, change });
       afterBreak = part.kind === "break";
       start += part.keys.length;
       change = CHANGE.inWord;

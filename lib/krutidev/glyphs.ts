@@ -30,15 +30,24 @@ export const Note = {
   sibilant: 1,
   /** Punctuation that depends on its place in the word. */
   punctuation: 2,
-  /** A digit or bracket, which numbers, list markers and asides in English have. */
-  figure: 4,
+  digit: 4,
+  /** Opens or closes a list marker or an aside, which is often English. */
+  bracket: 8,
   /** No key of the font. */
-  foreign: 8,
+  foreign: 16,
+  /** Punctuation at which the font may change. */
+  separator: 32,
+  /** Set on a syllable that breaks the grammar. */
+  broken: 64,
 } as const;
+
+/** Keys that draw punctuation, and are no part of a word in either font. */
+export const SEPARATORS = "¼½ßÞ¿À¾&@]\\^*%$-";
 
 /** Noncharacters that hold a curly quote's place until spelling decides its letter. */
 export const SINGLE_QUOTE_LETTER = "\ufdd0";
 export const DOUBLE_QUOTE_LETTER = "\ufdd1";
+export const ANY_QUOTE_LETTER = /[\ufdd0\ufdd1]/g;
 
 export interface Glyph {
   role: (typeof Role)[keyof typeof Role];
@@ -82,9 +91,11 @@ function glyphOf(entry: VariantEntry): Glyph {
     const standIn = "‘’".includes(key) ? SINGLE_QUOTE_LETTER : DOUBLE_QUOTE_LETTER;
     return { role, letters: standIn, signs, notes: Note.sibilant };
   }
-  if ("%AßÞ".includes(key)) return { role, letters, signs, notes: Note.punctuation };
-  const isFigure = entry.category === "digit" || "()¼".includes(key);
-  return { role, letters, signs, notes: isFigure ? Note.figure : 0 };
+  let notes = entry.category === "digit" ? Note.digit : 0;
+  if ("%AßÞ".includes(key)) notes |= Note.punctuation;
+  if ("()¼".includes(key)) notes |= Note.bracket;
+  if (SEPARATORS.includes(key)) notes |= Note.separator;
+  return { role, letters, signs, notes };
 }
 
 /** Sequences of several keys need no entry: the syllable grammar builds them from these. */

@@ -20,7 +20,7 @@ export interface KeptRange {
 /** No neighbours can make English of a word below this. */
 const SURELY_HINDI = -2 * CHANGE.atSpace - 1;
 /** A line with this many English words, and no sure Hindi, is taken to be English to its ends. */
-const ENGLISH_LINE = 3;
+const ENGLISH_LINE = 2;
 
 const mayBeLatin = ({ odds }: Part) => odds > 0;
 
@@ -69,10 +69,12 @@ function likeliest(chain: readonly Link[], exit: number): boolean[] {
   // Forwards: how much better the best labelling is if this link is kept than if it is not.
   const leads: number[] = [];
   let lead = 0;
-  chain.forEach(({ odds, change }, index) => {
-    lead = odds + (index === 0 ? -change : Math.max(-change, Math.min(change, lead)));
-    leads[index] = lead;
-  });
+  for (let index = 0; index < chain.length; index++) {
+    const { odds, change } = chain[index]!;
+    if (index === 0 || lead < -change) lead = -change;
+    else if (lead > change) lead = change;
+    leads[index] = lead += odds;
+  }
   // Backwards: follow the next link, unless the lead pays for a change.
   const kept = new Array<boolean>(chain.length);
   let pull = -exit;

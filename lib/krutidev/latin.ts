@@ -14,6 +14,8 @@ const REST = new RegExp(`${LETTER}${NOT_HINDI}*`, "g");
 const OWN = new RegExp(`^[^]*${LETTER}[\\u0300-\\u036f]*(?:[!-~]*\\d)?(?:[./](?=\\s|$|[,)]))?`);
 const BRACKETS = ["()", "[]", "{}"];
 
+const BRACKET = /[()[\]{}]/;
+
 const isAsciiInk = (code: number) => code > 0x20 && code < 0x7f;
 
 /** Takes in what clings before the first letter, from its first digit: `10kg`, `12/A`. */
@@ -34,7 +36,9 @@ function lineStart(source: string, from: number): number | undefined {
 }
 
 function closeBrackets(source: string, range: Range) {
+  if (!BRACKET.test(source.charAt(range.start - 1) + source.charAt(range.end))) return;
   const text = source.slice(range.start, range.end);
+  if (!BRACKET.test(text)) return;
   for (const pair of BRACKETS) {
     const [open, close] = [pair[0]!, pair[1]!];
     if (source[range.end] === close && text.lastIndexOf(open) > text.lastIndexOf(close))

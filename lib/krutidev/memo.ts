@@ -8,20 +8,29 @@ export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) =>
   };
 }
 
-const MOST_WORDS = 8192;
-const LONGEST_WORD = 64;
+/** The cache starts afresh when its words add up to this many characters. */
+const MOST_CHARACTERS = 60_000;
+
+export interface WordCache<Value> {
+  (word: string): Value;
+  /** For loops over every word, in which a call costs as much as the look-up. */
+  known: ReadonlyMap<string, Value>;
+}
 
 /** Remembers `compute` for recent words, in bounded memory. */
-export function memoizeWords<Value>(compute: (word: string) => Value): (word: string) => Value {
+export function memoizeWords<Value>(compute: (word: string) => Value): WordCache<Value> {
   const known = new Map<string, Value>();
-  let count = 0;
-  return (word) => {
+  let characters = 0;
+  const cached = (word: string) => {
     let value = known.get(word);
     if (value !== undefined) return value;
     value = compute(word);
-    if (word.length > LONGEST_WORD) return value;
-    if (++count % MOST_WORDS === 0) known.clear();
+    if ((characters += word.length) > MOST_CHARACTERS) {
+      known.clear();
+      characters = word.length;
+    }
     known.set(word, value);
     return value;
   };
+  return Object.assign(cached, { known });
 }

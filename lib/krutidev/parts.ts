@@ -1,8 +1,9 @@
 /** Cuts a word into the parts that could each be in their own font, and weighs each part. */
-import { englishOdds, listedOdds, SEPARATORS } from "./key-model";
+import { SEPARATORS } from "./glyphs";
+import { englishOdds, listedOdds } from "./key-model";
 import { memoize, memoizeWords } from "./memo";
 import { findAddress, isLoneMark, latinEnds, LIKELY, shapeOdds, SURE } from "./shapes";
-import { DEVANAGARI, LATIN_LETTER } from "./text";
+import { DEVANAGARI, isDigit, LATIN_LETTER } from "./text";
 import type { Variant } from "./types";
 import { wordReaderFor, type WordReader } from "./words";
 
@@ -29,11 +30,15 @@ const PIECES = [
   "[–—](?=\\d)|(?<=\\d)[–—](?![a-z])", // a dash beside a number
   `[${SEPARATORS.replace(/[\]\\]/g, "\\$&")}]`,
 ];
-const AT_PIECE = new RegExp(`(${PIECES.join("|")})`);
+const PIECE = new RegExp(PIECES.join("|"), "g");
 /** Unicode Hindi, with the punctuation and digits that touch it. */
 const AT_UNICODE =
   /((?:^|(?<=[A-Za-z\u00a1-\u00ff]))[^A-Za-z\u00a1-\u00ff\u0900-\u097f]*[\u0900-\u097f][^A-Za-z\u00a1-\u00ff]*)/;
 
+/** The commonest parts, which need none of the finer rules. */
+const BARE = /^(?:[A-Za-z][a-z]+|\d+)$/;
+const SMALL_LETTER = /[a-z]/;
+const ENDS_IN_DANDA = /[a-z\d)]A$/;
 /** One English word, with its own punctuation. */
 const ONE_WORD = /^[("'“‘[]*([A-Za-z][a-z]*)[.,;:!?)"'”’]*$/;
 /** That punctuation also spells Hindi, so a listed word is less sure with it. */
@@ -47,12 +52,19 @@ const LONGEST_GLUED = 48;
 /** Each side of such a change must be this clear. */
 const CLEAR = 5;
 
+function weighBare(keys: string, read: WordReader): Part {
+  if (isDigit(keys.charCodeAt(0))) return { keys, kind: "figures", odds: 0 };
+  return { keys, kind: "letters", odds: read(keys).odds };
+}
+
 function weigh(keys: string, read: WordReader): Part {
   const kind = LATIN_LETTER.test(keys) ? "letters" : "figures";
+  const byShape = shapeOdds(keys);
+  if (byShape !== undefined) return { keys, kind, odds: byShape };
   const { odds } = read(keys);
-  const bare = ONE_WORD.exec(keys)?.[1] ?? keys;
-  const listed = bare === keys ? undefined : listedOdds(bare);
-  return { keys, kind, odds: shapeOdds(keys) ?? Math.max(odds, (listed ?? -SURE) + PUNCTUATED) };
+  const bare = odds < LIKELY ? ONE_WORD.exec(keys)?.[1] : undefined;
+  const listed = bare && bare !== keys ? listedOdds(bare) : undefined;
+  return { keys, kind, odds: listed === undefined ? odds : Math.max(odds, listed + PUNCTUATED) };
 }
 
 const mark = (keys: string, odds: number): Part[] => (keys ? [{ keys, kind: "break", odds }] : []);
@@ -84,50 +96,65 @@ function splitGlued(whole: Part, read: WordReader): Part[] {
 }
 
 /** Keys with no separator among them. */
-function splitRun(keys: string, read: WordReader): Part[] {
+function splitRun(keys: string, read: WordReader, parts: Part[]) {
+  if (BARE.test(keys)) {
+    parts.push(weighBare(keys, read));
+    return;
+  }
   const whole = weigh(keys, read);
-  const isSimple =
-    read(keys).plain || (whole.odds > CLEAR && (ONE_WORD.test(keys) || !/[a-z]/.test(keys)));
-  if (isSimple || whole.odds === LIKELY || keys.length > LONGEST_GLUED) return [whole];
+  const isOneFont =
+    whole.odds === LIKELY ||
+    keys.length > LONGEST_GLUED ||
+    read(keys).plain ||
+    (whole.odds > CLEAR && (ONE_WORD.test(keys) || !SMALL_LETTER.test(keys)));
+  if (isOneFont) parts.push(whole);
+  else parts.push(...splitMixed(whole, read));
+}
 
-  if (/[a-z\d)]A$/.test(keys)) {
-    const sentence = splitRun(keys.slice(0, -1), read);
-    return sentence.some(({ odds }) => odds > 0) ? [...sentence, ...mark("A", -SURE)] : [whole];
+function splitMixed(whole: Part, read: WordReader): Part[] {
+  const { keys } = whole;
+  const inside: Part[] = [];
+  if (ENDS_IN_DANDA.test(keys)) {
+    splitRun(keys.slice(0, -1), read, inside);
+    return inside.some(({ odds }) => odds > 0) ? [...inside, ...mark("A", -SURE)] : [whole];
   }
   const { before, after } = latinEnds(keys);
-  if (before + after > 0) {
-    const end = keys.length - after;
-    const inside = splitRun(keys.slice(before, end), read);
-    return [...mark(keys.slice(0, before), LIKELY), ...inside, ...mark(keys.slice(end), LIKELY)];
-  }
-  return keys.length > 3 ? splitGlued(whole, read) : [whole];
+  if (before + after === 0) return keys.length > 3 ? splitGlued(whole, read) : [whole];
+  const end = keys.length - after;
+  if (before < end) splitRun(keys.slice(before, end), read, inside);
+  return [...mark(keys.slice(0, before), LIKELY), ...inside, ...mark(keys.slice(end), LIKELY)];
 }
 
 function weighPiece(piece: string): Part {
   if (SHARED_SEPARATORS.includes(piece)) return { keys: piece, kind: "figures", odds: -0.5 };
   if (piece.endsWith("%")) return { keys: piece, kind: "figures", odds: 0 };
-  return { keys: piece, kind: "break", odds: /^[._–—]/.test(piece) ? LIKELY : -SURE };
+  return { keys: piece, kind: "break", odds: "._–—".includes(piece[0]!) ? LIKELY : -SURE };
+}
+
+/** Keys with no address among them. */
+function splitAtPieces(keys: string, read: WordReader, parts: Part[]) {
+  let from = 0;
+  PIECE.lastIndex = 0;
+  for (let match; (match = PIECE.exec(keys)); from = PIECE.lastIndex) {
+    if (match.index > from) splitRun(keys.slice(from, match.index), read, parts);
+    parts.push(weighPiece(match[0]));
+  }
+  if (from < keys.length) splitRun(keys.slice(from), read, parts);
 }
 
 function splitKeys(keys: string, read: WordReader): Part[] {
   const parts: Part[] = [];
   let rest = keys;
-  for (;;) {
-    const address = findAddress(rest);
-    rest
-      .slice(0, address?.start)
-      .split(AT_PIECE)
-      .forEach((piece, at) => {
-        if (at % 2 === 1) parts.push(weighPiece(piece));
-        else if (piece !== "") parts.push(...splitRun(piece, read));
-      });
-    if (!address) return parts;
+  for (let address; (address = findAddress(rest)); rest = rest.slice(address.end)) {
+    splitAtPieces(rest.slice(0, address.start), read, parts);
     parts.push({ keys: rest.slice(address.start, address.end), kind: "letters", odds: SURE });
-    rest = rest.slice(address.end);
   }
+  splitAtPieces(rest, read, parts);
+  return parts;
 }
 
 function splitWord(keys: string, read: WordReader): Part[] {
+  if (BARE.test(keys)) return [weighBare(keys, read)];
   if (isLoneMark(keys)) return [{ keys, kind: "figures", odds: LIKELY }];
   if (!DEVANAGARI.test(keys)) return splitKeys(keys, read);
   const pieces = LATIN_LETTER.test(keys) ? keys.split(AT_UNICODE) : [keys];
@@ -138,18 +165,32 @@ function splitWord(keys: string, read: WordReader): Part[] {
   );
 }
 
+/** Labels such as `Name` and `Marks` fill whole lines of forms, and few Hindi words begin so. */
+const LABEL = /^[A-Z][a-z]{3,}$/;
+/** Below these odds as a half-typed word, it is left to its neighbours. */
+const HINDI_BEGINNING = 3.5;
+const UNDECIDED = 0.5;
+
+function openOdds({ keys, kind, odds }: Part, read: WordReader): number {
+  if (keys.length === 1 && kind !== "break") return UNDECIDED;
+  if (kind !== "letters" || /[\d()]/.test(keys) || (odds > CLEAR + 1 && LABEL.test(keys)))
+    return odds;
+  const { faults } = read(keys);
+  const asBeginning = englishOdds(keys, faults, { open: true });
+  if (asBeginning < HINDI_BEGINNING) return UNDECIDED;
+  return faults > 0 ? odds : asBeginning;
+}
+
 /** A beginning that Hindi could complete is not English, unless its neighbours are. */
 function leaveOpen(parts: readonly Part[], read: WordReader): readonly Part[] {
   const last = parts[parts.length - 1];
-  if (!last || last.odds <= 0 || last.odds === SURE) return parts;
-  const isOneKey = last.keys.length === 1 && last.kind !== "break";
-  if (!isOneKey && (last.kind !== "letters" || /[\d()]/.test(last.keys))) return parts;
-  const odds = isOneKey ? 0 : englishOdds(last.keys, read(last.keys).faults, true);
-  return odds < last.odds ? [...parts.slice(0, -1), { ...last, odds: Math.max(odds, 0.1) }] : parts;
+  if (!last || last.odds <= UNDECIDED || last.odds === SURE) return parts;
+  const odds = openOdds(last, read);
+  return odds < last.odds ? [...parts.slice(0, -1), { ...last, odds }] : parts;
 }
 
 export const partReaderFor = memoize((variant: Variant): PartReader => {
   const read = wordReaderFor(variant);
   const whole = memoizeWords((keys) => splitWord(keys, read));
-  return { whole, open: (keys) => leaveOpen(whole(keys), read) };
+  return { whole, open: memoizeWords((keys) => leaveOpen(whole(keys), read)) };
 });

@@ -1,5 +1,5 @@
 /** KrutiDev punctuation whose meaning depends on the word that it stands in. */
-import { DOUBLE_QUOTE_LETTER, SINGLE_QUOTE_LETTER } from "./glyphs";
+import { ANY_QUOTE_LETTER, DOUBLE_QUOTE_LETTER, SINGLE_QUOTE_LETTER } from "./glyphs";
 import { isDigit } from "./text";
 
 const oneOf = (words: string) => `(?:${words.split(" ").join("|")})`;
@@ -28,7 +28,6 @@ const NOUN_IN_TA = new RegExp(
       "राहत सेहत तहत मेहनत जमानत न्नत आदत बाबत इजाजत दस्तखत दावत कहावत",
   ) + "$",
 );
-const QUOTE_LETTERS = new RegExp(`[${SINGLE_QUOTE_LETTER}${DOUBLE_QUOTE_LETTER}]`, "g");
 const LETTER = new RegExp(`[अ-ह${SINGLE_QUOTE_LETTER}${DOUBLE_QUOTE_LETTER}]`);
 /** The longest word end that the rules above look at. */
 const TAIL = 12;
@@ -46,7 +45,7 @@ function readDots(word: string, at: number): string {
   const next = word.charAt(at + 1);
   const previous = word.charCodeAt(at - 1);
   if (isDigit(previous)) return isDigit(next.charCodeAt(0)) ? ":" : "%";
-  const before = word.slice(Math.max(0, at - TAIL), at).replace(QUOTE_LETTERS, "श");
+  const before = word.slice(Math.max(0, at - TAIL), at).replace(ANY_QUOTE_LETTER, "श");
   return isVisarga(before, next) ? "ः" : ":";
 }
 
@@ -58,10 +57,13 @@ function readQuote(word: string, at: number): string {
   return textAfter ? "“" : "”";
 }
 
+const UNSETTLED = /।।|[ः“”]/;
+const EACH_UNSETTLED = new RegExp(UNSETTLED, "g");
+
 export function settlePunctuation(word: string): string {
   // Most words come here for a danda alone.
-  if (!/।।|[ः“”]/.test(word)) return word;
-  return word.replace(/।।|[ः“”]/g, (mark, at: number) => {
+  if (!UNSETTLED.test(word)) return word;
+  return word.replace(EACH_UNSETTLED, (mark, at: number) => {
     if (mark === "ः") return readDots(word, at);
     return mark === "।।" ? "॥" : readQuote(word, at);
   });

@@ -1,147 +1,108 @@
-import { Note, Role, type Glyphs } from "./glyphs";
+/**
+ * Reads KrutiDev keys as Unicode in one pass, taking the longest run of keys that makes a syllable.
+ * Text has few distinct syllables, so each is built by the grammar once and then found in a trie.
+ */
+import { addGlyph, rolesTaken, spell, type Draft } from "./build-syllable";
+import { glyphsFor, Note, Role, type Glyphs } from "./glyphs";
 import { memoize } from "./memo";
-import { HALANT, MATRAS, NUKTA, RAKAR, REPH, Sign, spellSigns } from "./syllable";
+import type { Variant } from "./types";
 
 export interface Reading {
   text: string;
-  /** Syllables that break the grammar: signs with no letter, two matras, a half form left open. */
+  /** How many of its syllables are broken. Hindi has few of those, English many. */
   faults: number;
   /** The `Note` bits of all its keys. */
   notes: number;
 }
 
-/** The vowels that the font builds from another vowel and a sign. */
-const BUILT_VOWELS = new Map([
-  ["अा", "आ"],
-  ["अो", "ओ"],
-  ["अौ", "औ"],
-  ["अॉ", "ऑ"],
-  ["अॅ", "ॲ"],
-  ["एे", "ऐ"],
-  ["एॅ", "ऍ"],
-]);
+interface Syllable {
+  draft: Draft;
+  role: number;
+  takes: readonly boolean[];
+  text: string;
+  /** Its `Note` bits, and whether it is broken. */
+  notes: number;
+  /** Added to a key's code, the place in the trie of the syllable that the key makes of this one. */
+  branch: number;
+}
 
-// Plain constants, since Hermes pays for every property that it reads in the loop below.
-const { letter: LETTER, sign: SIGN, half: HALF, leadingSign: LEADING, symbol: SYMBOL } = Role;
-const { vowel: VOWEL, subjoined: SUBJOINED } = Role;
-const { stem: STEM, halant: VISIBLE_HALANT, reph: HAS_REPH } = Sign;
-const TRAILING_MATRAS = MATRAS & ~Sign.shortI;
-const NOTHING = -1;
+export interface Syllabary {
+  glyphs: Glyphs;
+  /** The syllables of one key, by its code. */
+  roots: readonly (Syllable | undefined)[];
+  trie: Map<number, Syllable>;
+  empty: Syllable;
+}
 
-const HAS_MATRA = /[ा-्]/;
+/** The trie starts afresh at this size, and holds no syllable longer than any real one. */
+const MOST_SYLLABLES = 4096;
+const LONGEST_SYLLABLE = 16;
+const BRANCH_WIDTH = 0x10000;
 
-const signsText = memoize(spellSigns);
-/** Fills with the sets of signs, without reph, that the grammar allows. */
-const regularSigns = new Array<string | undefined>(HAS_REPH).fill(undefined);
+let branches = 0;
 
-/** Reads KrutiDev keys as Unicode in one pass, a syllable at a time. */
-export function readKeys(keys: string, glyphs: Glyphs): Reading {
+function syllableOf(draft: Draft): Syllable {
+  const { text, broken } = spell(draft);
+  const notes = broken ? draft.notes | Note.broken : draft.notes;
+  return {
+    draft,
+    role: draft.role,
+    takes: rolesTaken(draft),
+    text,
+    notes,
+    branch: (branches += BRANCH_WIDTH),
+  };
+}
+
+/** Any other character passes through, and ends a syllable as punctuation does. */
+const passing = (letters: string, notes: number) =>
+  syllableOf({ role: Role.symbol, letters, signs: 0, notes });
+
+function grow({ glyphs, trie }: Syllabary, from: Syllable, code: number): Syllable {
+  const syllable = syllableOf(addGlyph(from.draft, glyphs[code]!));
+  if (trie.size === MOST_SYLLABLES) trie.clear();
+  if (syllable.text.length <= LONGEST_SYLLABLE) trie.set(from.branch + code, syllable);
+  return syllable;
+}
+
+export function readKeys(keys: string, syllabary: Syllabary): Reading {
+  const { roots, trie, empty } = syllabary;
+  const reading = { text: "", faults: 0, notes: 0 };
   let text = "";
-  let faults = 0;
-  let notes = 0;
-  // The syllable being built. `base` is the role of the glyph that the next sign would sit on.
-  let cluster = "";
-  let signs = 0;
-  let base: number = NOTHING;
-  let invisibles = "";
-
-  for (let at = 0, end = keys.length; at <= end; at++) {
-    const glyph = at < end ? glyphs[keys.charCodeAt(at)] : undefined;
-    const role = glyph === undefined ? SYMBOL : glyph.role;
-
-    // 1. Keys that add to the syllable.
-    if (role === SIGN) {
-      let added = glyph!.signs;
-      if (base === HALF && added & STEM) {
-        base = LETTER;
-        added ^= STEM;
-      } else if (base === NOTHING) base = SIGN;
-      signs |= added;
+  let syllable = empty;
+  for (let at = 0, end = keys.length; at < end; at++) {
+    const code = keys.charCodeAt(at);
+    const key = roots[code] || passing(keys[at]!, Note.foreign);
+    if (syllable.takes[key.role]) {
+      syllable = trie.get(syllable.branch + code) || grow(syllabary, syllable, code);
       continue;
     }
-    if (role === LETTER || role === HALF) {
-      notes |= glyph!.notes;
-      const joins = base === LETTER ? signs & VISIBLE_HALANT : base === HALF || base === LEADING;
-      if (joins && !(signs & TRAILING_MATRAS)) {
-        cluster += base === LEADING ? glyph!.letters : HALANT + glyph!.letters;
-        signs = (signs & ~VISIBLE_HALANT) | glyph!.signs;
-        base = role;
-        continue;
-      }
-    } else if (role === SYMBOL) {
-      if (at < end) notes |= glyph === undefined ? Note.foreign : glyph.notes;
-    } else if (role === LEADING && base === LEADING) {
-      signs |= glyph!.signs;
-      continue;
-    } else if (role === Role.invisible) {
-      invisibles += glyph!.letters;
-      continue;
-    } else if ((role === SUBJOINED || role === Role.nukta) && (base === LETTER || base === HALF)) {
-      cluster = role === SUBJOINED ? withSubjoined(cluster, glyph!.letters) : withNukta(cluster);
-      if (glyph!.signs) base = HALF;
-      continue;
-    }
-
-    // 2. Any other key ends it.
-    const regular = base === LETTER ? regularSigns[signs] : undefined;
-    if (regular !== undefined) {
-      text += cluster + regular;
-    } else if (base === VOWEL && signs === 0) {
-      text += cluster;
-    } else if (base !== NOTHING) {
-      const syllable = spellSyllable(cluster, signs, base);
-      if (base === LETTER ? !isRegular(signs) : base !== VOWEL || HAS_MATRA.test(syllable))
-        faults++;
-      text += syllable;
-    }
-    if (invisibles !== "") {
-      text += invisibles;
-      invisibles = "";
-    }
-
-    // 3. And begins the next.
-    if (role !== SYMBOL) {
-      cluster = glyph!.letters;
-      signs = glyph!.signs;
-      base = role;
-    } else if (at < end) {
-      text += glyph === undefined ? keys[at] : glyph.letters;
-      cluster = "";
-      signs = 0;
-      base = NOTHING;
-    }
+    text += syllable.text;
+    if (syllable.notes) addNotes(reading, syllable.notes);
+    syllable = key;
   }
-  return { text, faults, notes };
+  reading.text = text + syllable.text;
+  if (syllable.notes) addNotes(reading, syllable.notes);
+  return reading;
 }
 
-function isRegular(signs: number): boolean {
-  const text = signsText(signs);
-  const matras = text.length - (signs & (Sign.anusvara | Sign.candrabindu) ? 1 : 0);
-  if (matras <= 1 && signs < HAS_REPH) regularSigns[signs] = text;
-  return matras <= 1;
+function addNotes(reading: Reading, notes: number) {
+  reading.notes |= notes;
+  if (notes & Note.broken) reading.faults++;
 }
 
-function spellSyllable(cluster: string, signs: number, base: number): string {
-  const reph = signs & HAS_REPH ? REPH : "";
-  // A matra shows that a half form was meant as the full letter.
-  const staysHalf = base === HALF && !(signs & TRAILING_MATRAS);
-  const tail = signsText(staysHalf ? signs | VISIBLE_HALANT : signs);
-  if (base !== VOWEL) return reph + cluster + tail;
-  // The hook of ई is the reph's picture.
-  if (reph && (cluster === "इ" || cluster === "ई")) return "ई" + tail;
-  const built = tail && BUILT_VOWELS.get(cluster + tail[0]);
-  return reph + (built ? built + tail.slice(1) : cluster + tail);
-}
+/** Their syllables are built in advance: a consonant, then a matra or nasal sign. */
+const COMMON_LETTERS =
+  "d [k x ?k p N t V B M .k r Fk n /k u i Q c Hk e ; j y o 'k \"k l g = iz v , m b";
+const COMMON_SIGNS = "k h q w s S ks kS a ka sa ksa Z";
 
-function withSubjoined(cluster: string, letters: string): string {
-  return letters === RAKAR && cluster.endsWith(RAKAR) ? cluster : cluster + letters;
-}
-
-/** The nukta belongs to the last letter that stands on the line, so not to a rakar. */
-function withNukta(cluster: string): string {
-  const rakar = cluster.endsWith(RAKAR) ? RAKAR : "";
-  const letters = cluster.slice(0, cluster.length - rakar.length);
-  const last = letters.slice(-1);
-  if (last.normalize("NFD").endsWith(NUKTA)) return cluster;
-  return letters.slice(0, -1) + (last + NUKTA).normalize("NFC") + rakar;
-}
+export const syllabaryFor = memoize((variant: Variant): Syllabary => {
+  const glyphs = glyphsFor(variant);
+  const roots = glyphs.map((glyph) => glyph && syllableOf(glyph));
+  const syllabary = { glyphs, roots, trie: new Map<number, Syllable>(), empty: passing("", 0) };
+  const signs = COMMON_SIGNS.split(" ");
+  for (const letter of COMMON_LETTERS.split(" ")) {
+    readKeys(`f${letter}${letter}${signs.join(letter)}`, syllabary);
+  }
+  return syllabary;
+});

@@ -19,7 +19,7 @@ const ADDRESS = new RegExp(
 
 /** The first web address, mail address or file name in a word. */
 export function findAddress(keys: string): { start: number; end: number } | undefined {
-  const match = MAY_BE_ADDRESS.test(keys) ? ADDRESS.exec(keys) : null;
+  const match = keys.length > 4 && MAY_BE_ADDRESS.test(keys) ? ADDRESS.exec(keys) : null;
   if (!match) return undefined;
   const endsInDanda = /[a-z/]A$/.test(match[0]);
   return { start: match.index, end: match.index + match[0].length - (endsInDanda ? 1 : 0) };
@@ -41,6 +41,7 @@ const LATIN_SHAPE = new RegExp(
     "[CDEFHILOPRTUXY]", // D → क्
     "[B-Z][1-9]\\d*", // B2 → ठ2
     `\\(?\\d[\\d.]*(?:${UNITS})[.,)]*`, // 5cm → 5बउ
+    "\\+\\d+", // +91 → ़91
     "[._…]{3,}", // a line to write on
   ].join("|")})$`,
 );
@@ -48,6 +49,7 @@ const LATIN_SHAPE = new RegExp(
 const NEUTRAL_SHAPE = /^(?:\d+[%,:;]?|\W)$/;
 
 export function shapeOdds(keys: string): number | undefined {
+  if (keys === "AA") return -SURE;
   if (NEUTRAL_SHAPE.test(keys)) return 0;
   return LATIN_SHAPE.test(keys) ? LIKELY : undefined;
 }

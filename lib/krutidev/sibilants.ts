@@ -4,7 +4,7 @@
  * then the variant.
  */
 import model from "../../assets/sibilant-model.json";
-import { DOUBLE_QUOTE_LETTER, SINGLE_QUOTE_LETTER } from "./glyphs";
+import { ANY_QUOTE_LETTER, DOUBLE_QUOTE_LETTER, SINGLE_QUOTE_LETTER } from "./glyphs";
 import { entriesFor } from "./mapping";
 import { memoize } from "./memo";
 import type { Variant } from "./types";
@@ -32,10 +32,14 @@ const WINDOWS = [
   [1, 1], [2, 1], [1, 2], [2, 2], [3, 1], [1, 3], [3, 2], [2, 3], [4, 2], [4, 4],
 ].flat();
 const REACH = 4;
-export const SIBILANT_FEATURES = 16381;
+export const SIBILANT_FEATURES = 1 << 14;
 
 /** Spelling surer than this is never overruled, and counts as evidence of the habit. */
 const SURE = 3;
+
+/** A run with more curly quotes than this has no spelling to go by. */
+const MOST_IN_A_WORD = 24;
+const QUOTE_LETTERS = [SINGLE_QUOTE_LETTER, DOUBLE_QUOTE_LETTER];
 
 const weights = unpackWeights(model.weights);
 
@@ -48,7 +52,7 @@ function hashSide(word: string, at: number, step: number): number[] {
     let code = word.charCodeAt(at + step * distance);
     if (code === 0x937 || code === 0xfdd0 || code === 0xfdd1) code = 0x936;
     inWord &&= code > 0x900 && code < 0x964;
-    hashes[distance] = hash = (hash * 131 + (inWord ? code - 0x8ff : 1)) % 1000003;
+    hashes[distance] = hash = (hash * 131 + (inWord ? code - 0x8ff : 1)) & 0xfffffff;
   }
   return hashes;
 }
@@ -59,8 +63,8 @@ export function spellingOdds(word: string, at: number, features?: number[]): num
   const right = hashSide(word, at, 1);
   let sum = 0;
   for (let index = 0, end = WINDOWS.length; index < end; index += 2) {
-    const hash = left[WINDOWS[index]!]! * 1009 + right[WINDOWS[index + 1]!]! * 31;
-    const feature = hash % SIBILANT_FEATURES;
+    const hash = left[WINDOWS[index]!]! * 40503 + right[WINDOWS[index + 1]!]! * 9973;
+    const feature = (hash ^ (hash >>> 14)) & (SIBILANT_FEATURES - 1);
     features?.push(feature);
     sum += weights[feature]!;
   }
@@ -74,8 +78,9 @@ function withLetter(text: string, at: number, odds: number): string {
 /** Gives each curly quote of a word the letter that spelling favours, and lists them. */
 export function spellSibilants(word: string, found: Sibilant[]): string {
   let text = word;
-  for (const standIn of [SINGLE_QUOTE_LETTER, DOUBLE_QUOTE_LETTER]) {
+  for (const standIn of QUOTE_LETTERS) {
     for (let at = word.indexOf(standIn); at >= 0; at = word.indexOf(standIn, at + 1)) {
+      if (found.length === MOST_IN_A_WORD) return text.replace(ANY_QUOTE_LETTER, "श");
       const odds = spellingOdds(word, at);
       found.push({ at, double: standIn === DOUBLE_QUOTE_LETTER, odds });
       text = withLetter(text, at, odds);

@@ -4,13 +4,17 @@ import { DEVANAGARI, LATIN_LETTER, splitWords } from "./text";
 import type { Suspicion, Variant } from "./types";
 import { wordReaderFor, type Word } from "./words";
 
-/** Chanakya fonts draw क and फ as व and प, then their matra, then a hook typed Q; and ध without a stem. */
-const CHANAKYA = /o[sSqw`]a?Q|iQ|f\/[dlr]/g;
+/** Chanakya fonts draw क and फ as व and प, then their matra, then a hook typed Q. */
+const BEFORE_HOOK = /(?:o[sSqw`]a?|i)$/;
 /** Unlike any English word: a capital or one of the upper keys after a small letter. */
 const NOT_ENGLISH = /[a-z][A-Z[\]{}|]|[\u00a1-\u00bb\u00c0-\u00ff]/;
 
 export function countChanakya(source: string): number {
-  return source.match(CHANAKYA)?.length ?? 0;
+  let count = 0;
+  for (let at = source.indexOf("Q"); at >= 0; at = source.indexOf("Q", at + 1)) {
+    if (BEFORE_HOOK.test(source.slice(Math.max(0, at - 3), at))) count++;
+  }
+  return count;
 }
 
 /** Counts a word of KrutiDev input that was not plainly Hindi. */

@@ -25,17 +25,19 @@ export function toUnicode(
 function readWords(source: string, read: WordReader, tally: Tally): Words {
   const tokens = splitWords(source);
   const count = tokens.length;
-  const words = new Array<Word>(count);
-  const starts = new Array<number>(count);
+  // Each word takes its token's place, since Hermes is slow to fill a new array.
+  const words = tokens as unknown[] as Word[];
+  const starts = new Int32Array(count);
   const unusual: number[] = [];
+  const { known } = read;
   let blanks = 0;
   for (let index = 0, start = 0; index < count; index++) {
     const keys = tokens[index]!;
-    const word = read(keys);
+    const word = known.get(keys) || read(keys);
     words[index] = word;
     starts[index] = start;
     start += keys.length + 1;
-    if (keys === "") blanks++;
+    if (!keys) blanks++;
     if (word.plain) continue;
     unusual.push(index);
     countUnusual(word, tally);
@@ -53,14 +55,24 @@ function assemble(text: Words, ranges: readonly KeptRange[], read: WordReader, t
   let index = 0;
   let at = 0;
 
-  for (let next = 0; next <= ranges.length; next++) {
-    const range = ranges[next];
+  for (let done = 0; done <= ranges.length; done++) {
+    const range = ranges[done];
     const limit = range ? range.start : source.length;
 
     // The KrutiDev up to the next kept range.
     while (starts[index + 1]! <= at) index++;
     while (at < limit) {
       let word = words[index]!;
+      // Most words are whole, with nothing more to settle.
+      if (at === starts[index]) {
+        for (let next; (next = starts[index + 1]!) < limit; at = next) {
+          const following = words[index + 1]!;
+          if (following.headless || word.sibilants) break;
+          output += word.text + source[next - 1];
+          word = following;
+          index++;
+        }
+      }
       const isCut = at !== starts[index];
       let end = starts[index]! + word.keys.length;
       if (isCut || end > limit) word = read(source.slice(at, (end = Math.min(end, limit))));
@@ -83,8 +95,8 @@ function assemble(text: Words, ranges: readonly KeptRange[], read: WordReader, t
     if (!range) break;
 
     const outputStart = output.length;
-    output += source.slice(range.start, range.end).normalize("NFC");
     const { start, end } = range;
+    output += source.slice(start, end).normalize("NFC");
     if (range.latin) kept.push({ start, end, outputStart, outputEnd: output.length });
     at = end;
     index = Math.max(0, index - 1);

@@ -1,9 +1,10 @@
-import { glyphsFor, Note, Role, type Glyphs } from "./glyphs";
+import { Note, Role } from "./glyphs";
 import { englishOdds, listedOdds } from "./key-model";
-import { memoize, memoizeWords } from "./memo";
+import { memoize, memoizeWords, type WordCache } from "./memo";
 import { settlePunctuation } from "./punctuation";
-import { readKeys } from "./read-keys";
+import { readKeys, syllabaryFor, type Syllabary } from "./read-keys";
 import { spellSibilants, type Sibilant } from "./sibilants";
+import { LATIN_LETTER } from "./text";
 import type { Variant } from "./types";
 
 /** Keys without a space among them, and all that can be told of them without their neighbours. */
@@ -21,38 +22,53 @@ export interface Word {
   sibilants: readonly Sibilant[] | undefined;
 }
 
-export type WordReader = (keys: string) => Word;
+export type WordReader = WordCache<Word>;
 
 const PLAIN_BELOW = -2;
+const TO_THE_END = {};
+/** No common English word sinks this low part of the way through. */
+const UNTIL_SETTLED = { floor: -10.5 };
+/** Beside a digit, these may be Latin: `1,000`, `10:30`, `5cm`, `B2`. */
+const LATIN_BY_DIGIT = /\d[,:–—A-Za-z]|[B-Z–—][1-9]/;
 
-function startsWithSign(keys: string, glyphs: Glyphs): boolean {
+function startsWithSign(keys: string, { glyphs }: Syllabary): boolean {
   const role = glyphs[keys.charCodeAt(0)]?.role;
   return role === Role.sign || role === Role.subjoined || role === Role.nukta;
 }
 
-function readWord(keys: string, glyphs: Glyphs): Word {
-  let reading = readKeys(keys, glyphs);
-  // Some systems store Å as A and a ring.
-  const composed = reading.notes & Note.foreign ? keys.normalize("NFC") : keys;
-  if (composed !== keys) reading = readKeys(composed, glyphs);
-
-  let { text, faults, notes } = reading;
+function readWord(keys: string, syllabary: Syllabary): Word {
+  let { text, faults, notes } = readKeys(keys, syllabary);
+  const mayChangeFont = notes & ~(Note.sibilant | Note.punctuation);
+  let odds =
+    listedOdds(keys) ?? englishOdds(keys, faults, mayChangeFont ? TO_THE_END : UNTIL_SETTLED);
+  let plain = odds < PLAIN_BELOW;
+  let headless = false;
   let sibilants: Sibilant[] | undefined;
-  if (notes !== 0 || faults !== 0) {
-    if (notes & Note.foreign || faults !== 0) text = text.normalize("NFC");
+
+  if (notes !== 0 && notes !== Note.separator) {
+    // Some systems store Å as A and a ring.
+    const composed = notes & Note.foreign ? keys.normalize("NFC") : keys;
+    if (composed !== keys) return { ...readWord(composed, syllabary), keys };
+
+    if (notes & (Note.foreign | Note.broken)) text = text.normalize("NFC");
     if (notes & Note.punctuation) text = settlePunctuation(text);
     if (notes & Note.sibilant) text = spellSibilants(text, (sibilants = []));
+    headless = faults !== 0 && startsWithSign(keys, syllabary);
+    if (notes & (Note.bracket | Note.foreign | Note.broken)) {
+      plain = false;
+    } else if (notes & Note.digit) {
+      // A number goes with its neighbours.
+      const isNumber = !LATIN_LETTER.test(keys);
+      if (isNumber) odds = 0;
+      plain = (plain || isNumber) && !LATIN_BY_DIGIT.test(keys);
+    }
   }
-
-  const odds = listedOdds(keys) ?? englishOdds(composed, faults);
-  const plain = odds < PLAIN_BELOW && faults === 0 && notes < Note.figure;
-  const headless = faults !== 0 && startsWithSign(keys, glyphs);
   return { keys, text, faults, odds, plain, headless, sibilants };
 }
 
 export const wordReaderFor = memoize((variant: Variant): WordReader => {
-  const glyphs = glyphsFor(variant);
-  return memoizeWords((keys) => readWord(keys, glyphs));
+  const syllabary = syllabaryFor(variant);
+  return memoizeWords((keys) => readWord(keys, syllabary));
 });
 
 /** Whether a space that is followed by a sign falls inside a word, as in text copied from PDFs. */

@@ -10,7 +10,7 @@ export interface Keyboard {
   /** For any piece of Unicode in the table. */
   pieces: ReadonlyMap<string, string>;
   cluster: (letters: string) => string;
-  /** ॉ as one key. Typed as stem and candra, it would pass for ाँ under an anusvara. */
+  /** ॉ as one key. Typed as stem and candra, it would pass for ाँ under a nasal sign. */
   wholeCandraO: string | undefined;
 }
 
@@ -92,6 +92,7 @@ const SHORT_I = 0x93f;
 const SHORT_U = 0x941;
 const SHORT_R = 0x943;
 const CANDRA_O = 0x949;
+const CANDRABINDU = 0x901;
 const ANUSVARA = 0x902;
 
 /**
@@ -137,7 +138,8 @@ export function writeKeys(text: string, keyboard: Keyboard): string | undefined 
       if (sign === undefined) return undefined;
       code = text.charCodeAt(++at);
       if (matra === SHORT_I) body = sign + body;
-      else if (matra === CANDRA_O && code === ANUSVARA) body += keyboard.wholeCandraO ?? sign;
+      else if (matra === CANDRA_O && (code === ANUSVARA || code === CANDRABINDU))
+        body += keyboard.wholeCandraO ?? sign;
       else if (matra < SHORT_U || matra > SHORT_R) body += sign;
       else body = keyboard.pieces.get(text.slice(start, at)) ?? body + sign;
     }

@@ -1,6 +1,5 @@
-import { glyphsFor } from "@/lib/krutidev/glyphs";
 import { englishOdds, KEY_FEATURES } from "@/lib/krutidev/key-model";
-import { readKeys } from "@/lib/krutidev/read-keys";
+import { readKeys, syllabaryFor } from "@/lib/krutidev/read-keys";
 import { packWeights, unpackWeights, WEIGHT_STEP } from "@/lib/krutidev/weights";
 import { chance, fit, type Example } from "./learning";
 import {
@@ -15,9 +14,9 @@ import {
 
 /** Short words that frequency decides, which the lists do not record. */
 const CHOSEN: readonly (readonly [number, string])[] = [
-  [8, "ii iii iv vi vii viii xii xiii xiv xv xvi xvii xviii xix xx"],
+  [8, "ii iii iv vii viii xii xiii xiv xv xvi xvii xviii xix xx"],
   [8, "kg km cm mm mg gm ppm pH hrs am pm etc viz vs u/s s/o w/o d/o c/o e.g. i.e."],
-  [5.75, "i"],
+  [5.75, "i vi"],
   [4, "ix xi B"],
   [2, "V"],
   [0.5, "A x"],
@@ -28,11 +27,11 @@ const CHOSEN: readonly (readonly [number, string])[] = [
 /** Hindi has far more words than the lists hold, so a well-formed unknown one leans that way. */
 const WELL_FORMED_PRIOR = -2;
 
-const faultsOf = (keys: string) => readKeys(keys, glyphsFor("010")).faults;
+const faultsOf = (keys: string) => readKeys(keys, syllabaryFor("010")).faults;
 
 function featuresOf(keys: string, open = false): number[] {
   const features: number[] = [];
-  englishOdds(keys, faultsOf(keys), open, features);
+  englishOdds(keys, faultsOf(keys), { open, features });
   return features;
 }
 

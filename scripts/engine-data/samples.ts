@@ -19,8 +19,8 @@ export const hindiWords = [
 export const commonEnglish = scowlWords(
   "english-words.10",
   "english-words.20",
-"english-upper.10",
-"english-upper.35",
+  "english-upper.10",
+  "english-upper.35",
   "british-words.10",
   "british-words.20",
   "american-words.10",

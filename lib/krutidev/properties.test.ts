@@ -1,0 +1,128 @@
+import { expect, test } from "@jest/globals";
+import * as fc from "fast-check";
+import { convert, DIRECTIONS, entriesFor, VARIANTS } from "@/lib/krutidev";
+import { messyText, read, reading, seeded, write } from "./testing/helpers";
+
+const letter = fc.constantFrom(
+  ..."कखगघङचछजझञटठडढणतथदधनपफबभमयरररलळवशषसहऩऱ",
+  "क़",
+  "ख़",
+  "ज़",
+  "ड़",
+  "ढ़",
+  "फ़",
+);
+const cluster = fc.array(letter, { minLength: 1, maxLength: 3 }).map((letters) => letters.join("्"));
+const base = fc.oneof(fc.constantFrom(..."अआइईउऊऋएऐओऔऑ"), {
+  weight: 5,
+  arbitrary: fc.tuple(cluster, fc.constantFrom("", ..."ािीुूृेैोौॉ")).map((it) => it.join("")),
+});
+const word = fc
+  .tuple(
+    fc.array(fc.tuple(base, fc.constantFrom("", "", "ं", "ँ")), { minLength: 1, maxLength: 4 }),
+    fc.option(
+      cluster.map((letters) => letters + "्"),
+      { nil: "", freq: 2 },
+    ),
+  )
+  .map((parts) => parts.flat(2).join("").normalize("NFC"))
+  // The font draws these as it draws आँ and क़्र.
+  .filter((text) => !/ऑ[ँं]|्ऱ/.test(text));
+
+test.each(VARIANTS)("syllables survive a round trip in %s", (variant) => {
+  const drawable = variant === "040" ? word.filter((text) => !/ॉ[ँं]/.test(text)) : word;
+  fc.assert(
+    fc.property(drawable, (text) => {
+      expect(read(write(text, { variant }), { variant, keepEnglish: false })).toBe(text);
+      expect(write(text.normalize("NFD"), { variant })).toBe(write(text, { variant }));
+    }),
+    seeded(600),
+  );
+});
+
+const keys = entriesFor("010").flatMap(({ kruti, unicode }) => [kruti, unicode]);
+const anyText = fc.oneof(
+  fc.string({
+    unit: fc.constantFrom(...keys, " ", " ", "\n", "\u200d", "\u030a", "\ud83d"),
+    maxLength: 30,
+  }),
+  fc.string({ unit: "binary" }),
+  messyText(12),
+);
+const anyOptions = fc.record({
+  direction: fc.constantFrom(...DIRECTIONS),
+  variant: fc.constantFrom(...VARIANTS),
+  keepEnglish: fc.boolean(),
+});
+
+test("any string converts, with its line ends, and its kept stretches in order and unchanged", () => {
+  fc.assert(
+    fc.property(anyText, anyOptions, (text, options) => {
+      const { output, kept } = convert(text, options);
+      expect(output.match(/[\r\n]/g)).toEqual(text.match(/[\r\n]/g));
+      let last = 0;
+      for (const { start, end, outputStart, outputEnd } of kept) {
+        expect(start).toBeGreaterThanOrEqual(last);
+        expect(output.slice(outputStart, outputEnd).normalize()).toBe(
+          text.slice(start, end).normalize(),
+        );
+        last = end;
+      }
+    }),
+    seeded(4000),
+  );
+});
+
+test("Unicode output is NFC", () => {
+  fc.assert(
+    fc.property(anyText, (text) => {
+      const output = read(text.replace(/[\u2000\u2001]/g, " "));
+      expect(output).toBe(output.normalize("NFC"));
+    }),
+    seeded(4000),
+  );
+});
+
+test("any range may be kept, and then stays as it was", () => {
+  fc.assert(
+    fc.property(
+      messyText(10),
+      fc.nat(40),
+      fc.integer({ min: 1, max: 20 }),
+      (text, start, length) => {
+        fc.pre(start + length <= text.length);
+        const end = start + length;
+        const { output, kept } = reading(text, { choices: [{ start, end, keep: true }] });
+        const stretch = kept.find((it) => it.start === start && it.end === end);
+        expect(output.slice(stretch.outputStart, stretch.outputEnd)).toBe(
+          text.slice(start, end).normalize(),
+        );
+      },
+    ),
+    seeded(500),
+  );
+});
+
+test("line by line and whole conversion agree", () => {
+  // Curly quotes alone depend on other lines.
+  const lines = fc.array(
+    messyText(25, [" "]).map((line) => line.replace(/[‘’“”]/g, "'")),
+    { maxLength: 30, size: "max" },
+  );
+  fc.assert(
+    fc.property(lines, anyOptions, (texts, options) => {
+      const apart = texts.map((text) => convert(text, options).output);
+      expect(convert(texts.join("\n"), options).output).toBe(apart.join("\n"));
+    }),
+    seeded(40),
+  );
+});
+
+test.each(["kZ", "D", "f", "’", "%", "a.", "(", "s ", "क्", "x.in&"])(
+  "a long run of %j converts",
+  (unit) => {
+    for (const direction of DIRECTIONS) {
+      expect(convert(unit.repeat(10_000), { direction, variant: "010" }).output).not.toBe("");
+    }
+  },
+);
