@@ -118,13 +118,16 @@ for (const [name, lines, size, look] of [
   ["one word", ["कार्यालय"], 40, "clean"],
   ["a heading in large type", ["सूचना"], 160, "clean"],
   ["a transparent PNG", LOWER, 40, "transparent"],
-  ["white on black", LOWER, 40, "dark"],
+  ["white on black", [...UPPER, ...LOWER], 40, "dark"],
   ["a tilted page in shadow", LOWER, 40, "photo"],
 ]) {
   test(`reads ${name}`, async ({ page, browser }) => {
     const height = size * (1.7 * lines.length + (look === "photo" ? 2 : 0.4));
     const blocks = [{ lines, x: 40, y: size / 3, size }];
-    await startWith(page, await printPage(browser, { width: 520, height, blocks, look }));
+    await startWith(
+      page,
+      await printPage(browser, { width: look === "dark" ? 900 : 520, height, blocks, look }),
+    );
     await confirm(page);
     await expectLines(page, lines);
   });

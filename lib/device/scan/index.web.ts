@@ -1,8 +1,11 @@
 import { previewSize, turnedSize, type Cut } from "@/lib/scan/crop";
 import type { ScanDevice } from "@/lib/scan/device";
+import { isLightOnDark } from "@/lib/scan/polarity";
 
 import { picker } from "./picker";
 import { readText, startReader, stopReader } from "./tesseract.web";
+
+type Pen = OffscreenCanvasRenderingContext2D;
 
 /** A browser's copies are blob addresses, and vanish with the page. */
 const copies = new Set<string>();
@@ -19,10 +22,9 @@ async function withBitmap<Result>(uri: string, work: (bitmap: ImageBitmap) => Pr
 }
 
 /** One draw call. expo-image-manipulator's web half resizes in JavaScript and encodes PNGs. */
-async function drawn(bitmap: ImageBitmap, { pixels, size, degrees }: Cut): Promise<string> {
+function drawn(bitmap: ImageBitmap, { pixels, size, degrees }: Cut): Pen {
   const { width, height } = turnedSize(size, degrees / 90);
-  const canvas = new OffscreenCanvas(width, height);
-  const pen = canvas.getContext("2d");
+  const pen = new OffscreenCanvas(width, height).getContext("2d", { willReadFrequently: true });
   if (!pen) throw new Error("The browser has no canvas");
   // A transparent background would turn black, like the text on it.
   pen.fillStyle = "white";
@@ -32,6 +34,20 @@ async function drawn(bitmap: ImageBitmap, { pixels, size, degrees }: Cut): Promi
   pen.rotate((degrees * Math.PI) / 180);
   pen.translate(-size.width / 2, -size.height / 2);
   pen.drawImage(bitmap, pixels.x, pixels.y, pixels.w, pixels.h, 0, 0, size.width, size.height);
+  pen.resetTransform();
+  return pen;
+}
+
+/** Tesseract drops whole lines of light type on a dark ground, as in a dark-mode screenshot. */
+function darkOnLight(pen: Pen): Pen {
+  const { width, height } = pen.canvas;
+  if (!isLightOnDark(pen.getImageData(0, 0, width, height).data)) return pen;
+  pen.globalCompositeOperation = "difference";
+  pen.fillRect(0, 0, width, height);
+  return pen;
+}
+
+async function saved({ canvas }: Pen): Promise<string> {
   const blob = await canvas.convertToBlob({ type: "image/jpeg", quality: 0.95 });
   return tracked(URL.createObjectURL(blob));
 }
@@ -45,12 +61,14 @@ export const scanDevice: ScanDevice = {
     return withBitmap(tracked(uri), async (bitmap) => {
       const { width, height } = bitmap;
       const pixels = { x: 0, y: 0, w: width, h: height };
-      const previewUri = await drawn(bitmap, { pixels, size: previewSize(bitmap), degrees: 0 });
+      const previewUri = await saved(
+        drawn(bitmap, { pixels, size: previewSize(bitmap), degrees: 0 }),
+      );
       return { uri, previewUri, width, height };
     });
   },
 
-  cut: (uri, cut) => withBitmap(uri, (bitmap) => drawn(bitmap, cut)),
+  cut: (uri, cut) => withBitmap(uri, (bitmap) => saved(darkOnLight(drawn(bitmap, cut)))),
 
   recognize: async (uri) => ({ text: await readText(uri) }),
 
