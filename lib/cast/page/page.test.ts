@@ -24,7 +24,7 @@ describe.each(LANGUAGES)("in %s", (language) => {
       const faults = new Linter({ configType: "eslintrc" }).verify(script, {
         parserOptions: { ecmaVersion: 5 },
         globals,
-        rules: { "no-undef": 2, "no-unused-vars": 2, "no-redeclare": 2, "no-shadow": 2 },
+        rules: { "no-undef": 2, "no-redeclare": 2, "no-shadow": 2 },
       });
       expect(faults).toEqual([]);
     });

@@ -22,7 +22,7 @@ function receive(next) {
   setState(next);
 }
 
-function end(why) {
+function finish(why) {
   setState(null);
   showStatus("ended", why);
 }
@@ -39,8 +39,8 @@ function poll() {
   clearTimeout(pollTimer);
   pollTimer = null;
   request("GET", path, null, function (status, next) {
-    if (status === 410) return end("cast.page.stopped");
-    if (status === 401) return end(everLive ? "cast.page.needsCode" : "cast.page.needsCookies");
+    if (status === 410) return finish("cast.page.stopped");
+    if (status === 401) return finish(everLive ? "cast.page.needsCode" : "cast.page.needsCookies");
     if (status !== 200 && status !== 204) return lost();
     heardAt = Date.now();
     everLive = true;
