@@ -16,6 +16,12 @@ export function castSource(core: Core): Pick<Caster, "shown" | "look" | "revise"
     },
     look: () => ({ language: core.language(), accent: accentOf(core.settings.getState().values) }),
     revise({ input, replaced, direction, variant }) {
+      const { draft } = converter();
+      const everything = replaced.end - replaced.start === draft.input.length;
+      // In one step, so that Undo brings the old text back with its own direction.
+      if (everything && (direction !== draft.direction || variant !== draft.variant)) {
+        return converter().replace(input, { direction, variant });
+      }
       converter().setDirection(direction);
       converter().setVariant(variant);
       converter().type(input, replaced);
