@@ -160,7 +160,7 @@ function ListenButton() {
   return (
     <ActionButton
       label={say(idle ? "voice.listen" : "voice.stop")}
-      icon={idle ? "mic-outline" : "stop-outline"}
+      icon={idle ? "mic-outline" : "stop-circle-outline"}
       disabled={phase === "stopping"}
       className="flex-1"
       onPress={idle ? listen : stop}
