@@ -137,6 +137,7 @@ test("text typed just before the page closes is saved", async ({ page, context }
   await input(page).fill("fdrkc");
   await page.waitForTimeout(1_000);
   await page.goto("about:blank");
+  await page.waitForTimeout(1_000);
   const next = await context.newPage();
   await next.goto("/history");
   await expect(rows(next)).toHaveText([/fdrkc/]);

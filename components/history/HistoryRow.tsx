@@ -23,33 +23,35 @@ export function HistoryRow({ entry }: { entry: Entry }) {
 
   return (
     <SwipeToDelete subject={entry.key} onDelete={() => remove(entry)}>
-      <View
-        testID="history-row"
-        className="flex-row items-center rounded-xl border border-divider bg-card"
-      >
-        <Pressable
-          role="button"
-          accessibilityHint={say("history.loadHint")}
-          onPress={open}
-          className="flex-1 select-none gap-0.5 py-2.5 pl-3 active:opacity-70"
+      {(dragged) => (
+        <View
+          testID="history-row"
+          className="flex-row items-center rounded-xl border border-divider bg-card"
         >
-          <Typography strong size="caption" tone="accent">
-            {say(`direction.${entry.direction}`)} · {entry.variant}
-          </Typography>
-          <Typography mono={entry.direction === "k2u"}>{preview}</Typography>
-          <Typography size="caption" tone="quiet">
-            {formatTime(entry.createdAt, language)}
-          </Typography>
-        </Pressable>
-        <ActionButton
-          label={say("history.delete")}
-          accessibilityHint={preview}
-          icon="trash-outline"
-          look="quiet"
-          layout="icon"
-          onPress={() => remove(entry)}
-        />
-      </View>
+          <Pressable
+            role="button"
+            accessibilityHint={say("history.loadHint")}
+            onPress={dragged ? undefined : open}
+            className="flex-1 select-none gap-0.5 py-2.5 pl-3 active:opacity-70"
+          >
+            <Typography strong size="caption" tone="accent">
+              {say(`direction.${entry.direction}`)} · {entry.variant}
+            </Typography>
+            <Typography mono={entry.direction === "k2u"}>{preview}</Typography>
+            <Typography size="caption" tone="quiet">
+              {formatTime(entry.createdAt, language)}
+            </Typography>
+          </Pressable>
+          <ActionButton
+            label={say("history.delete")}
+            accessibilityHint={preview}
+            icon="trash-outline"
+            look="quiet"
+            layout="icon"
+            onPress={dragged ? undefined : () => remove(entry)}
+          />
+        </View>
+      )}
     </SwipeToDelete>
   );
 }

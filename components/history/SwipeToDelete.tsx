@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { classes } from "@/components/ui/classes";
@@ -9,13 +9,13 @@ interface SwipeToDeleteProps {
   /** Names what is inside. The list hands a deleted row's views to another entry. */
   subject: string;
   onDelete(): void;
-  children: ReactNode;
+  /** A browser ends a mouse drag with a click, so the row must ignore presses while dragged. */
+  children(dragged: boolean): ReactNode;
 }
 
 /** Far enough that a slanting scroll deletes nothing. */
 const DELETE_DISTANCE = 96;
 const QUICK_SPRING = { mass: 0.5, stiffness: 1200, damping: 40 };
-const styles = StyleSheet.create({ deaf: { pointerEvents: "none" } });
 
 function Bin({ className }: { className: string }) {
   return (
@@ -45,8 +45,7 @@ export function SwipeToDelete({ subject, onDelete, children }: SwipeToDeleteProp
       onSwipeableClose={() => setDragged(null)}
       onSwipeableOpen={onDelete}
     >
-      {/* A browser would report the end of a mouse drag as a click on the row. */}
-      <View style={dragged === subject && styles.deaf}>{children}</View>
+      {children(dragged === subject)}
     </Swipeable>
   );
 }
