@@ -57,7 +57,7 @@ for (const [colorScheme, theme, shown] of [
     await page.emulateMedia({ colorScheme });
     await page.goto("/settings");
     await radio(page, theme).click();
-    await page.route("**/*.js", (route) => route.abort());
+    await page.route("**/_expo/**/*.js", (route) => route.abort());
     await page.reload();
     expect(await background(page.locator("body"))).toBe(rgb(GROUNDS[shown].page));
   });

@@ -21,18 +21,7 @@
         display: flex;
       }
     </style>
-    <!-- Until the app draws, the page has the chosen theme's colour from lib/appearance/palette.ts. -->
-    <script>
-      {
-        let mode;
-        try {
-          mode = JSON.parse(localStorage.getItem("settings")).themeMode;
-        } catch {}
-        const systemDark = matchMedia("(prefers-color-scheme: dark)").matches;
-        const dark = mode === "dark" || (mode !== "light" && systemDark);
-        document.documentElement.style.setProperty("--first-page", dark ? "#082628" : "#f8f6f2");
-      }
-    </script>
+    <script src="/first-paint.js"></script>
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>

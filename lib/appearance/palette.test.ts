@@ -57,7 +57,7 @@ describe.each(["light", "dark"])("the %s theme", (scheme) => {
   });
 
   test("gives the web page its colour before the app runs", () => {
-    expect(readFileSync("public/index.html", "utf8")).toContain(GROUNDS[scheme].page);
+    expect(readFileSync("public/first-paint.js", "utf8")).toContain(GROUNDS[scheme].page);
   });
 });
 

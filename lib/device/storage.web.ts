@@ -16,7 +16,7 @@ function change(step: (values: IDBObjectStore) => void): Promise<void> {
 
 /**
  * localStorage holds about 5 MB, a third of a full history, so entries go to IndexedDB. Settings
- * stay in localStorage, where public/index.html reads the theme before the first paint.
+ * stay in localStorage, where public/first-paint.js reads the theme before the first paint.
  */
 export const storage: KeyValueStore = {
   async getItem(key) {
