@@ -31,7 +31,7 @@ async function drag(page, row, distance) {
   await page.mouse.up();
 }
 
-test("check 4: Copy saves one entry and fills the clipboard", async ({ page }) => {
+test("acceptance 4: Copy saves one entry and fills the clipboard", async ({ page }) => {
   await page.goto("/");
   await convertAndCopy(page, "ueLrs");
   expect(await clipboardText(page)).toBe("नमस्ते");
@@ -39,7 +39,7 @@ test("check 4: Copy saves one entry and fills the clipboard", async ({ page }) =
   await expect(rows(page)).toHaveText([/KrutiDev→Unicode · 010ueLrs.*\d:\d\d/]);
 });
 
-test("check 5: at the limit, one more conversion deletes the oldest", async ({ page }) => {
+test("acceptance 5: at the limit, one more conversion deletes the oldest", async ({ page }) => {
   await startWith(page, { ...storedEntries(50), settings: '{"historyLimit":50}' }, "/");
   await convertAndCopy(page, "ueLrs");
   await page.goto("/history");
@@ -53,7 +53,7 @@ test("check 5: at the limit, one more conversion deletes the oldest", async ({ p
   await expect(rows(page).first()).toContainText("ueLrs");
 });
 
-test("check 6: a swipe deletes one row, and Clear all the rest once confirmed", async ({
+test("acceptance 6: a swipe deletes one row, and Clear all the rest once confirmed", async ({
   page,
 }) => {
   await startWith(page, storedEntries(3));

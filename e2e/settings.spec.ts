@@ -10,7 +10,7 @@ const swatches = (page) => page.getByRole("radiogroup", { name: "Accent colour" 
 const background = (locator) => locator.evaluate((node) => getComputedStyle(node).backgroundColor);
 const rgb = (hex) => colord(hex).toRgbString();
 
-test("check 12: dark theme and a slider's accent outlive a restart", async ({ page }) => {
+test("acceptance 12: dark theme and a slider's accent outlive a restart", async ({ page }) => {
   await page.goto("/settings");
   await radio(page, "Dark").click();
   await expect(swatches(page).getByRole("radio")).toHaveCount(12);

@@ -4,7 +4,7 @@ import { useDeferredValue, useMemo, useState } from "react";
 import { useSelected } from "@/components/hooks/stores";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
-import { EXACT_KEYS, TextField } from "@/components/ui/TextField";
+import { SearchField } from "@/components/ui/SearchField";
 import { Typography } from "@/components/ui/Typography";
 import { useSay } from "@/components/ui/wording";
 import { searchMapping } from "@/lib/formula/search";
@@ -36,13 +36,9 @@ export function FormulaScreen() {
         </Typography>
       }
     >
-      <TextField
-        {...EXACT_KEYS}
+      <SearchField
         testID="formula-search"
         label={say("formula.search")}
-        placeholder={say("formula.search")}
-        inputMode="search"
-        clearButtonMode="always"
         value={typed}
         onChangeText={setTyped}
       />

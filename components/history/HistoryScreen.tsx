@@ -7,7 +7,7 @@ import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { usePalette } from "@/components/ui/palette";
 import { Screen } from "@/components/ui/Screen";
-import { EXACT_KEYS, TextField } from "@/components/ui/TextField";
+import { SearchField } from "@/components/ui/SearchField";
 import { Typography } from "@/components/ui/Typography";
 import { useSay } from "@/components/ui/wording";
 import type { Entry } from "@/lib/history/entry";
@@ -41,13 +41,9 @@ function SearchableList({ entries }: { entries: readonly Entry[] }) {
   const count = say(found === entries ? "history.saved" : "history.found", { count: found.length });
   return (
     <>
-      <TextField
-        {...EXACT_KEYS}
+      <SearchField
         testID="history-search"
         label={say("history.search")}
-        placeholder={say("history.search")}
-        inputMode="search"
-        clearButtonMode="always"
         value={typed}
         onChangeText={setTyped}
       />
