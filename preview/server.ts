@@ -1,6 +1,9 @@
+import { createHash } from "node:crypto";
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import { createServer, type IncomingMessage } from "node:http";
 import type { AddressInfo } from "node:net";
+import { join } from "node:path";
 
 import sirv from "sirv";
 
@@ -24,11 +27,20 @@ export interface Preview {
 
 const HOST = "127.0.0.1";
 
+/** Allows by hash the scripts that stand in the build's own HTML. */
+function inlineScriptsOf(root: string): string[] {
+  // A browser hashes a script after it has made its line ends plain.
+  const html = readFileSync(join(root, "index.html"), "utf8").replace(/\r\n?/g, "\n");
+  return [...html.matchAll(/<script>(.*?)<\/script>/gs)].map(
+    ([, script = ""]) => `'sha256-${createHash("sha256").update(script).digest("base64")}'`,
+  );
+}
+
 /** The app has inline styles, shows pictures from memory, and reads them in a WebAssembly worker. */
-function policyFor(host: string): string {
+function policyFor(host: string, inlineScripts: string[]): string {
   return [
     "default-src 'self'",
-    "script-src 'self' 'wasm-unsafe-eval'",
+    ["script-src 'self' 'wasm-unsafe-eval'", ...inlineScripts].join(" "),
     "style-src 'self' 'unsafe-inline'",
     "img-src 'self' blob: data:",
     "worker-src 'self' blob:",
@@ -51,11 +63,12 @@ export async function startPreview({ root, port, castAddress }: PreviewOptions):
   const lender = createLender(castAddress);
   // It lists the root's files once and serves only those, so no path can lead outside.
   const serveFile = sirv(root, { single: true, etag: true, maxAge: 0 });
+  const inlineScripts = inlineScriptsOf(root);
 
   const server = createServer((request, response) => {
     const host = ownHost(request);
     if (!host) return void response.writeHead(403).end(`Open the preview at ${HOST}.`);
-    response.setHeader("Content-Security-Policy", policyFor(host));
+    response.setHeader("Content-Security-Policy", policyFor(host, inlineScripts));
     response.setHeader("Cross-Origin-Resource-Policy", "same-origin");
     response.setHeader("X-Content-Type-Options", "nosniff");
     // Nothing here needs ranges, and sirv throws on one that runs backwards.
