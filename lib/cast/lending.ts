@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod/mini";
 
 // A browser cannot listen on a port, so the preview's Node process lends it one. Each listener has
 // a WebSocket of its own, which carries these messages as JSON, with bytes in base64.
@@ -8,7 +8,7 @@ export const LENDER_PATH = "/cast-sockets";
 
 export const lenderInfo = z.object({
   /** Null while the computer does not have the address that it was told to cast on. */
-  address: z.string().nullable(),
+  address: z.nullable(z.string()),
   /** The computer had no network at all when the preview began, so its browser is always offline. */
   isolated: z.boolean(),
 });

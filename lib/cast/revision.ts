@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod/mini";
 
 import { INPUT_LIMIT } from "@/lib/editor/draft";
 import { applyEdit, withPlainLineEnds, type Range } from "@/lib/editor/edit";
@@ -15,14 +15,14 @@ export interface Revision {
   variant: Variant;
 }
 
-const offset = z.int().nonnegative();
+const offset = z.optional(z.int().check(z.nonnegative()));
 const posted = z.object({
   base: z.int(),
   input: z.string(),
-  start: offset.optional(),
-  end: offset.optional(),
-  direction: z.enum(DIRECTIONS).optional(),
-  variant: z.enum(VARIANTS).optional(),
+  start: offset,
+  end: offset,
+  direction: z.optional(z.enum(DIRECTIONS)),
+  variant: z.optional(z.enum(VARIANTS)),
 });
 
 function parseJson(text: string): unknown {

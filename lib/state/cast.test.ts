@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { LIMITS } from "@/lib/cast/limits";
 import { requestText } from "@/lib/cast/testing/http";

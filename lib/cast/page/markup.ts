@@ -50,8 +50,8 @@ export function viewerBody(language: Language): string {
   <span id="status" class="status" role="status">${say("cast.page.connecting")}</span>
   <span class="spring"></span>
   <span class="tools">
-    <button id="smaller" type="button" aria-label="${say("cast.page.smaller")}" title="${say("cast.page.smaller")}">A−</button>
-    <button id="larger" type="button" aria-label="${say("cast.page.larger")}" title="${say("cast.page.larger")}">A+</button>
+    <button id="smaller" type="button" aria-label="A− ${say("cast.page.smaller")}" title="${say("cast.page.smaller")}">A−</button>
+    <button id="larger" type="button" aria-label="A+ ${say("cast.page.larger")}" title="${say("cast.page.larger")}">A+</button>
     <button id="theme" type="button">${say("cast.page.dark")}</button>
   </span>
 </header>
@@ -79,8 +79,10 @@ export function viewerBody(language: Language): string {
   <section class="pane result">
     <div class="head">
       <label for="output" id="output-name" class="name">${say("cast.page.output")}</label>
-      <span id="direction" class="chip" hidden></span>
-      <span id="variant" class="chip" hidden></span>
+      <span class="chips">
+        <span id="direction" class="chip" hidden></span>
+        <span id="variant" class="chip" hidden></span>
+      </span>
       <span class="spring"></span>
       <button id="copy" class="filled" type="button" aria-live="polite" disabled>${say("action.copy")}</button>
     </div>

@@ -22,7 +22,7 @@ button[disabled] { opacity: 0.4; cursor: default; }
 button.filled { min-width: 120px; font-size: 16px; }
 
 .frame { display: flex; flex-direction: column; height: 100%; min-height: 420px; max-width: 1500px; margin: 0 auto; padding: 0 16px 16px; }
-.bar, .head, .foot, .notice, .tools { display: flex; flex: none; align-items: center; }
+.bar, .head, .foot, .notice, .tools, .chips { display: flex; flex: none; align-items: center; }
 .bar, .head, .notice { flex-wrap: wrap; }
 .bar { padding: 12px 0; }
 .spring { flex: 1 1 0%; }
@@ -59,6 +59,15 @@ textarea::placeholder { font: 16px/2 ${SANS}; opacity: 1; }
   .panes { flex-direction: column; }
   .pane { flex-basis: auto; }
   #typing { margin: 0 0 12px; }
+}
+@media (max-width: 520px) {
+  .tools, .chips { width: 100%; margin-top: 8px; }
+  .tools button { flex: 1 1 0%; }
+  .tools button:first-child, #input-direction { margin-left: 0; }
+  .chips { order: 1; }
+  #input-name { width: 100%; }
+  #typing .head .spring { display: none; }
+  #input-direction { flex: 1 1 0%; }
 }
 `;
 

@@ -9,7 +9,7 @@ const probe = jest.fn();
 
 beforeAll(() => {
   globalThis.fetch = probe;
-  NativeModules.RNCNetInfo = {
+  Object.assign(NativeModules.RNCNetInfo, {
     configure() {},
     addListener() {},
     removeListeners() {},
@@ -18,7 +18,7 @@ beforeAll(() => {
       isConnected: true,
       details: asked === "wifi" ? onWifi : { carrier: "mobile data" },
     }),
-  };
+  });
 });
 
 afterEach(() => expect(probe).not.toHaveBeenCalled());
