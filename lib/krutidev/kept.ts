@@ -29,8 +29,7 @@ export function findKept(text: Words, variant: Variant, guessing: boolean): Kept
   const read = wordReaderFor(variant);
   const parts = partReaderFor(variant);
   const startsLine = (index: number) => isLineEnd(source, (starts[index] ?? Infinity) - 1);
-  const mayBeKept = ({ plain, odds, keys }: Word) =>
-    !plain || odds > SURELY_HINDI || keys.length < 2 || odds === -Infinity;
+  const mayBeKept = ({ plain, odds }: Word) => !plain || odds > SURELY_HINDI || odds === -Infinity;
 
   const ranges: KeptRange[] = [];
   let last = -1;

@@ -166,7 +166,7 @@ function splitWord(keys: string, read: WordReader): Part[] {
 }
 
 /** Labels such as `Name` and `Marks` fill whole lines of forms, and few Hindi words begin so. */
-const LABEL = /^[A-Z][a-z]{3,}$/;
+const LABEL = /^(?:[A-Z][a-z]{3,}|A[a-z]+)$/;
 /** Below these odds as a half-typed word, it is left to its neighbours. */
 const HINDI_BEGINNING = 3.5;
 const UNDECIDED = 0.5;
