@@ -60,6 +60,8 @@ function oddsInPlace(part: Part, start: number, source: string, chain: readonly 
         : -LIKELY;
     case "&": // A hyphen, unless it stands alone or between initials: R&D.
       return AMPERSAND.test(source.slice(Math.max(0, start - 3), start + 2)) ? part.odds : -SURE;
+    case "%": // A colon, unless it stands alone.
+      return source[start - 1] === " " ? part.odds : -SURE;
     case "x": // Times, between numbers.
     case "X":
       return isDigit(source.charCodeAt(start - 2)) && isDigit(source.charCodeAt(start + 2))

@@ -93,7 +93,7 @@ function glyphOf(entry: VariantEntry): Glyph {
   }
   let notes = entry.category === "digit" ? Note.digit : 0;
   if ("%AßÞ".includes(key)) notes |= Note.punctuation;
-  if ("()¼".includes(key)) notes |= Note.bracket;
+  if ("()¼½".includes(key)) notes |= Note.bracket;
   if (SEPARATORS.includes(key)) notes |= Note.separator;
   return { role, letters, signs, notes };
 }

@@ -4,15 +4,23 @@ import { DEVANAGARI, LATIN_LETTER, splitWords } from "./text";
 import type { Suspicion, Variant } from "./types";
 import { wordReaderFor, type Word } from "./words";
 
-/** Chanakya fonts draw क and फ as व and प, then their matra, then a hook typed Q. */
-const BEFORE_HOOK = /(?:o[sSqw`]a?|i)$/;
+/**
+ * Chanakya fonts draw क and फ as व and प with a hook typed Q after the matra, and ध in one key.
+ * Each sign is found by its rarest keys first, which is quicker than by its pattern.
+ */
+const CHANAKYA_SIGNS = [
+  ["Q", /(?:o[sSqw`]a?|i)Q/],
+  ["f/", /f\/[dlr]/],
+] as const;
 /** Unlike any English word: a capital or one of the upper keys after a small letter. */
 const NOT_ENGLISH = /[a-z][A-Z[\]{}|]|[\u00a1-\u00bb\u00c0-\u00ff]/;
 
 export function countChanakya(source: string): number {
   let count = 0;
-  for (let at = source.indexOf("Q"); at >= 0; at = source.indexOf("Q", at + 1)) {
-    if (BEFORE_HOOK.test(source.slice(Math.max(0, at - 3), at))) count++;
+  for (const [keys, sign] of CHANAKYA_SIGNS) {
+    for (let at = source.indexOf(keys); at >= 0; at = source.indexOf(keys, at + 1)) {
+      if (sign.test(source.slice(Math.max(0, at - 3), at + 3))) count++;
+    }
   }
   return count;
 }

@@ -6,6 +6,17 @@ import { caseWords, devanagariWords } from "./sources";
 /** A sibilant that is typed as a half form, so not the ones inside क्ष and श्र. */
 const SIBILANT = /(?<!क्)ष|श(?!्र)/g;
 
+/** Persian and English loans have श even where Sanskrit's rules would give ष. The lists have few. */
+const LOANS = (
+  "रेशा रेशे रेशम पेशा पेशे पेशी पेशगी पेशकार हमेशा अंदेशा शीशा शीशे शीशम पोशाक नकाबपोश सफेदपोश " +
+  "खामोश मदहोश जोशीला होशियार गोश्त दरवेश खुशी खुशबू खुश्क पुश्त पुश्तैनी कुश्ती किश्ती रिश्ता फरिश्ता " +
+  "सिफारिश गुजारिश नुमाइश पैमाइश फरमाइश ख्वाहिश रंजिश साजिश मालिश तपिश कशिश रिहाइश परवरिश तफ्तीश " +
+  "चश्मदीद तलाशी नक्काशी गश्त बर्दाश्त याददाश्त काश्त मवेशी दुश्मन मुश्किल इश्तहार शिनाख्त शुमार " +
+  "ब्रश ब्रुश पुश बुश डिश फिश पॉलिश वार्निश फिनिश इंग्लिश फ्रेश फ्लैश क्रैश वॉश प्रेशर थ्रेशर क्रेशर " +
+  "स्पेशल ऑफिशियल कमर्शियल इनिशियल नेगोशिएशन एडमिशन परमिशन पोजीशन कंडीशन ट्यूशन सोल्यूशन सेशन " +
+  "सेक्शन ऑप्शन लोशन प्रमोशन इंश्योरेंस मेंबरशिप स्कॉलरशिप टेक्नीशियन इलेक्ट्रीशियन न्यूट्रीशन शेड्यूल"
+).split(" ");
+
 export function buildSibilantModel() {
   const from = (words: string[]) => {
     const usable = words.filter((word) => word.match(SIBILANT));
@@ -16,7 +27,8 @@ export function buildSibilantModel() {
   const word = mixture(
     [4, hindi],
     [3, from(devanagariWords("mar"))],
-    [3, from(devanagariWords("san"))],
+    [2.5, from(devanagariWords("san"))],
+    [0.4, from(LOANS)],
   );
 
   const draw = (): Example => {
