@@ -21,7 +21,7 @@ import type {
 } from "./types";
 
 /** A step stops taking new blocks once it has converted this many characters. */
-const STEP_SIZE = 2400;
+const STEP_SIZE = 1500;
 const MOST_UNDRAWABLE = 12;
 
 /** All that a block's conversion depends on. */

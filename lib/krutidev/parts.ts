@@ -86,6 +86,8 @@ function splitGlued(whole: Part, read: WordReader): Part[] {
       // What marks the change belongs to the English. Only a faulty word may have it otherwise.
       const ownsChange = english.keys.includes(change);
       if (english.keys.length < 3 || (isWellFormed && !ownsChange)) continue;
+      // In `and/or`, the slash is no half of ध.
+      if (!ownsChange && weigh(hindi.keys.replace(change, ""), read).odds > 0) continue;
       const gain = english.odds - hindi.odds + (ownsChange ? CLEAR : 0);
       if (gain <= bestGain) continue;
       best = [left, right];

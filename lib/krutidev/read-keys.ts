@@ -58,8 +58,16 @@ function syllableOf(draft: Draft): Syllable {
 const passing = (letters: string, notes: number) =>
   syllableOf({ role: Role.symbol, letters, signs: 0, notes });
 
+const isSame = (a: Draft, b: Draft) =>
+  a.signs === b.signs &&
+  a.role === b.role &&
+  a.letters === b.letters &&
+  a.invisibles === b.invisibles;
+
 function grow({ glyphs, trie }: Syllabary, from: Syllable, code: number): Syllable {
-  const syllable = syllableOf(addGlyph(from.draft, glyphs[code]!));
+  const draft = addGlyph(from.draft, glyphs[code]!);
+  // A doubled mark changes nothing, so a run of them stays in one place.
+  const syllable = isSame(draft, from.draft) ? from : syllableOf(draft);
   if (trie.size === MOST_SYLLABLES) trie.clear();
   if (syllable.text.length <= LONGEST_SYLLABLE) trie.set(from.branch + code, syllable);
   return syllable;
@@ -91,7 +99,7 @@ function addNotes(reading: Reading, notes: number) {
   if (notes & Note.broken) reading.faults++;
 }
 
-/** Their syllables are built in advance: a consonant, then a matra or nasal sign. */
+/** The syllables of these letters with these signs are built in advance. */
 const COMMON_LETTERS =
   "d [k x ?k p N t V B M .k r Fk n /k u i Q c Hk e ; j y o 'k \"k l g = iz v , m b";
 const COMMON_SIGNS = "k h q w s S ks kS a ka sa ksa Z";

@@ -1,8 +1,9 @@
 /** Signs that a text is not what the user said it is. */
 import type { Tally } from "./block";
+import { englishOdds, listedOdds } from "./key-model";
 import { DEVANAGARI, LATIN_LETTER, splitWords } from "./text";
-import type { Suspicion, Variant } from "./types";
-import { wordReaderFor, type Word } from "./words";
+import type { Suspicion } from "./types";
+import type { Word } from "./words";
 
 /**
  * Chanakya fonts draw क and फ as व and प with a hook typed Q after the matra, and ध in one key.
@@ -31,16 +32,18 @@ export function countUnusual({ keys, faults }: Word, tally: Tally) {
   else if (faults > 0 && NOT_ENGLISH.test(keys)) tally.garbled++;
 }
 
-const SAMPLE = 24;
+const SAMPLE = 160;
+const KRUTIDEV_BELOW = -7;
 
-/** Of the first words of a Latin text, the share that read as KrutiDev. */
-export function shareOfKrutiDev(source: string, variant: Variant): number {
-  const words = splitWords(source)
-    .slice(0, 2 * SAMPLE)
-    .filter((word) => LATIN_LETTER.test(word))
-    .slice(0, SAMPLE)
-    .map(wordReaderFor(variant));
-  return words.filter(({ odds, faults }) => faults === 0 && odds < -3).length / (words.length || 1);
+/** Of the first words of a Latin text, the share that look like KrutiDev. */
+export function shareOfKrutiDev(source: string): number {
+  const words = splitWords(source.trimStart().slice(0, SAMPLE)).filter((word) =>
+    LATIN_LETTER.test(word),
+  );
+  const hindi = words.filter(
+    (word) => (listedOdds(word) ?? englishOdds(word, 0, {})) <= KRUTIDEV_BELOW,
+  );
+  return hindi.length / (words.length || 1);
 }
 
 export function suspicionOf({ size, otherDirection, garbled, chanakya }: Tally): Suspicion | null {

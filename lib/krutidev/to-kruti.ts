@@ -63,7 +63,7 @@ export function toKruti(source: string, variant: Variant): ConvertedBlock {
   const tally = emptyTally();
   tally.size = source.length;
   if (latinLength > source.length / 2)
-    tally.otherDirection = source.length * shareOfKrutiDev(source, variant);
+    tally.otherDirection = source.length * shareOfKrutiDev(source);
   return { output, kept, undrawable: [...undrawable], doubts: [], tally };
 }
 

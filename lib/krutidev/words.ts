@@ -39,8 +39,8 @@ function startsWithSign(keys: string, { glyphs }: Syllabary): boolean {
 function readWord(keys: string, syllabary: Syllabary): Word {
   let { text, faults, notes } = readKeys(keys, syllabary);
   const mayChangeFont = notes & ~(Note.sibilant | Note.punctuation);
-  let odds =
-    listedOdds(keys) ?? englishOdds(keys, faults, mayChangeFont ? TO_THE_END : UNTIL_SETTLED);
+  let odds = englishOdds(keys, faults, mayChangeFont ? TO_THE_END : UNTIL_SETTLED);
+  if (odds > UNTIL_SETTLED.floor || keys.length < 4) odds = listedOdds(keys) ?? odds;
   let plain = odds < PLAIN_BELOW;
   let headless = false;
   let sibilants: Sibilant[] | undefined;
