@@ -91,8 +91,8 @@ const onPc = {
     hi: "फ़ोन जवाब नहीं दे रहा। देखें कि वह इसी वाई-फ़ाई पर कास्ट कर रहा है।",
   },
   "cast.page.stopped": {
-    en: "The phone stopped the cast, and the text has been cleared from this page.",
-    hi: "फ़ोन ने कास्ट रोक दिया है और इस पन्ने से पाठ हटा दिया गया है।",
+    en: "The phone stopped the cast, and the text has been cleared. The next cast will have a new code.",
+    hi: "फ़ोन ने कास्ट रोक दिया है और पाठ हटा दिया गया है। अगले कास्ट का कोड नया होगा।",
   },
   "cast.page.needsCode": {
     en: "The text has been cleared. To read on, enter the code that the phone shows now.",
