@@ -102,6 +102,7 @@ async function cast(phoneHost: string, pcBrowser: string) {
   }
 }
 
-const { CAST_PHONE_HOST, CAST_PC_BROWSER } = process.env;
-if (CAST_PHONE_HOST && CAST_PC_BROWSER) void cast(CAST_PHONE_HOST, CAST_PC_BROWSER);
+const phoneHost = process.env.CAST_PHONE_HOST;
+const pcBrowser = process.env.CAST_PC_BROWSER;
+if (phoneHost && pcBrowser) void cast(phoneHost, pcBrowser);
 else runInNamespaces();
