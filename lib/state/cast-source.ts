@@ -18,8 +18,8 @@ export function castSource(core: Core): Pick<Caster, "shown" | "look" | "revise"
     revise({ input, replaced, direction, variant }) {
       const { draft } = converter();
       const everything = replaced.end - replaced.start === draft.input.length;
-      // In one step, so that Undo brings the old text back with its own direction.
-      if (everything && (direction !== draft.direction || variant !== draft.variant)) {
+      // Undo then brings the old text back, with its own direction. One key is not worth an Undo.
+      if (everything && draft.input.length > 1) {
         return converter().replace(input, { direction, variant });
       }
       converter().setDirection(direction);

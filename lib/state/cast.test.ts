@@ -14,6 +14,13 @@ const wait = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const cast = () => app.cast.getState();
 const converter = () => app.converter.getState();
 const ask = (path, options) => askOnce(phone, cast().port, path, { Cookie, ...options });
+const post = (change) =>
+  ask("/state", {
+    method: "POST",
+    Origin: "http://192.168.1.5:8765",
+    "Content-Type": "application/json",
+    body: JSON.stringify(change),
+  });
 const onScreen = (visible) => app.device.presence.set(visible);
 const freezeFor = (ms) => jest.setSystemTime(Date.now() + ms);
 
@@ -95,16 +102,21 @@ test("text from the PC is converted in one step, and replacing everything can be
   await start();
   cast().permit({ typing: true });
   const base = cast().seq;
-  const reply = ask("/state", {
-    method: "POST",
-    Origin: "http://192.168.1.5:8765",
-    "Content-Type": "application/json",
-    body: JSON.stringify({ base, input: "किताब", direction: "u2k" }),
-  });
+  const reply = post({ base, input: "किताब", direction: "u2k" });
   expect(reply.json()).toEqual({ seq: base + 1 });
   expect(converter().snapshot()).toMatchObject({ input: "किताब", output: "fdrkc" });
   converter().undo();
   expect(converter().snapshot()).toMatchObject({ input: "ueLrs", output: "नमस्ते" });
+});
+
+test("emptying the input from the PC can be undone on the phone", async () => {
+  converter().type("ueLrs");
+  await start();
+  cast().permit({ typing: true });
+  post({ base: cast().seq, input: "" });
+  expect(converter().snapshot().input).toBe("");
+  converter().undo();
+  expect(converter().snapshot().input).toBe("ueLrs");
 });
 
 describe("trouble", () => {
