@@ -39,7 +39,7 @@ async function accessFaults(page) {
   return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-test("check 10: the PC's page shows an edit within a second", async ({ page }) => {
+test("acceptance 10: the PC's page shows an edit within a second", async ({ page }) => {
   const { pc, url } = await cast(page);
   expect(url).toMatch(/^http:\/\/127\.0\.0\.1:\d+\/\?code=\d{6}$/);
   await input(page).fill("ueLrs");
@@ -54,7 +54,7 @@ test("check 10: the PC's page shows an edit within a second", async ({ page }) =
   await expect(box(pc)).toHaveValue("");
 });
 
-test("check 11: offline, Cast asks for Wi-Fi and cannot start", async ({ page, context }) => {
+test("acceptance 11: offline, Cast asks for Wi-Fi and cannot start", async ({ page, context }) => {
   await page.goto("/");
   await input(page).waitFor();
   await context.setOffline(true);
