@@ -11,7 +11,7 @@ export interface Draft extends Glyph {
 
 const TRAILING_MATRAS = MATRAS & ~Sign.shortI;
 
-const only = (...roles: number[]) => Object.values(Role).map((role) => roles.includes(role));
+const only = (...roles: number[]) => roles.reduce((bits, role) => bits | (1 << role), 0);
 const MARKS = [Role.sign, Role.invisible];
 const TAKES = {
   nothing: only(),
@@ -21,8 +21,8 @@ const TAKES = {
   afterShortI: only(...MARKS, Role.leadingSign, Role.letter, Role.half),
 };
 
-/** By role, whether a key adds to the syllable. Any other key begins the next one. */
-export function rolesTaken({ role, signs }: Draft): readonly boolean[] {
+/** One bit for each role whose keys add to the syllable. Any other key begins the next one. */
+export function rolesTaken({ role, signs }: Draft): number {
   const hasMatra = signs & TRAILING_MATRAS;
   if (role === Role.letter)
     return signs & Sign.halant && !hasMatra ? TAKES.afterHalf : TAKES.afterLetter;

@@ -15,16 +15,16 @@ export interface WordCache<Value> {
   (word: string): Value;
   /** For loops over every word, in which a call costs as much as the look-up. */
   known: ReadonlyMap<string, Value>;
+  /** For a word that is not known. */
+  learn(word: string): Value;
 }
 
 /** Remembers `compute` for recent words, in bounded memory. */
 export function memoizeWords<Value>(compute: (word: string) => Value): WordCache<Value> {
   const known = new Map<string, Value>();
   let characters = 0;
-  const cached = (word: string) => {
-    let value = known.get(word);
-    if (value !== undefined) return value;
-    value = compute(word);
+  const learn = (word: string) => {
+    const value = compute(word);
     if ((characters += word.length) > MOST_CHARACTERS) {
       known.clear();
       characters = word.length;
@@ -32,5 +32,5 @@ export function memoizeWords<Value>(compute: (word: string) => Value): WordCache
     known.set(word, value);
     return value;
   };
-  return Object.assign(cached, { known });
+  return Object.assign((word: string) => known.get(word) ?? learn(word), { known, learn });
 }

@@ -17,8 +17,9 @@ export interface Reading {
 
 interface Syllable {
   draft: Draft;
+  /** Its role as one bit, and the bits of the roles that it takes. */
   role: number;
-  takes: readonly boolean[];
+  takes: number;
   text: string;
   /** Its `Note` bits, and whether it is broken. */
   notes: number;
@@ -46,7 +47,7 @@ function syllableOf(draft: Draft): Syllable {
   const notes = broken ? draft.notes | Note.broken : draft.notes;
   return {
     draft,
-    role: draft.role,
+    role: 1 << draft.role,
     takes: rolesTaken(draft),
     text,
     notes,
@@ -81,7 +82,7 @@ export function readKeys(keys: string, syllabary: Syllabary): Reading {
   for (let at = 0, end = keys.length; at < end; at++) {
     const code = keys.charCodeAt(at);
     const key = roots[code] || passing(keys[at]!, Note.foreign);
-    if (syllable.takes[key.role]) {
+    if (syllable.takes & key.role) {
       syllable = trie.get(syllable.branch + code) || grow(syllabary, syllable, code);
       continue;
     }

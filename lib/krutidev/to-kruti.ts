@@ -21,8 +21,7 @@ function curlQuotes(source: string): string {
 
 /** Converts a block of Unicode. Whatever the font cannot draw passes through, and is listed. */
 export function toKruti(source: string, variant: Variant): ConvertedBlock {
-  const write = wordWriterFor(variant);
-  const { known } = write;
+  const { known, learn } = wordWriterFor(variant);
   const latin = findLatin(source);
   const curled = source.includes('"') || source.includes("'") ? curlQuotes(source) : source;
   const kept: Stretch[] = [];
@@ -39,7 +38,7 @@ export function toKruti(source: string, variant: Variant): ConvertedBlock {
     const words = splitWords(curled.slice(at, limit));
     for (let index = 0, count = words.length; index < count; index++) {
       const word = words[index]!;
-      const { keys, undrawn } = known.get(word) || write(word);
+      const { keys, undrawn } = known.get(word) || learn(word);
       if (undrawn) {
         for (const stretch of undrawn) {
           addStretch(kept, shifted(stretch, at, output.length));

@@ -29,11 +29,11 @@ function readWords(source: string, read: WordReader, tally: Tally): Words {
   const words = tokens as unknown[] as Word[];
   const starts = new Int32Array(count);
   const unusual: number[] = [];
-  const { known } = read;
+  const { known, learn } = read;
   let blanks = 0;
   for (let index = 0, start = 0; index < count; index++) {
     const keys = tokens[index]!;
-    const word = known.get(keys) || read(keys);
+    const word = known.get(keys) || learn(keys);
     words[index] = word;
     starts[index] = start;
     start += keys.length + 1;
