@@ -1,12 +1,10 @@
 /** Where a text may be cut: into blocks for conversion, and at the length limit. */
 import { glyphsFor, Role } from "./glyphs";
-import { HALANT, isDependent, Sign } from "./syllable";
+import { HALANT, isDependent, LONGEST_SYLLABLE, Sign } from "./syllable";
 import type { Direction } from "./types";
 
 const SHORTEST_BLOCK = 600;
 const LONGEST_BLOCK = 1400;
-/** A run that has no syllable boundary this near is not text, and is cut anywhere. */
-const LONGEST_SYLLABLE = 32;
 
 /** What a block may end with, best first. Inside a line, that is a sentence end, then a space. */
 const SENTENCE_ENDS: Record<Direction, readonly string[]> = {

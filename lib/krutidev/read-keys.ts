@@ -5,6 +5,7 @@
 import { addGlyph, rolesTaken, spell, type Draft } from "./build-syllable";
 import { glyphsFor, Note, Role, type Glyphs } from "./glyphs";
 import { memoize } from "./memo";
+import { LONGEST_SYLLABLE } from "./syllable";
 import type { Variant } from "./types";
 
 export interface Reading {
@@ -35,9 +36,8 @@ export interface Syllabary {
   empty: Syllable;
 }
 
-/** The trie starts afresh at this size, and holds no syllable longer than any real one. */
+/** The trie starts afresh at this size. */
 const MOST_SYLLABLES = 4096;
-const LONGEST_SYLLABLE = 16;
 const BRANCH_WIDTH = 0x10000;
 
 let branches = 0;
@@ -48,7 +48,7 @@ function syllableOf(draft: Draft): Syllable {
   return {
     draft,
     role: 1 << draft.role,
-    takes: rolesTaken(draft),
+    takes: text.length < LONGEST_SYLLABLE ? rolesTaken(draft) : 0,
     text,
     notes,
     branch: (branches += BRANCH_WIDTH),
@@ -70,7 +70,7 @@ function grow({ glyphs, trie }: Syllabary, from: Syllable, code: number): Syllab
   // A doubled mark changes nothing, so a run of them stays in one place.
   const syllable = isSame(draft, from.draft) ? from : syllableOf(draft);
   if (trie.size === MOST_SYLLABLES) trie.clear();
-  if (syllable.text.length <= LONGEST_SYLLABLE) trie.set(from.branch + code, syllable);
+  trie.set(from.branch + code, syllable);
   return syllable;
 }
 

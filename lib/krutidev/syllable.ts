@@ -11,6 +11,9 @@
  * signs of a syllable are therefore held as a set of bits, in which order and doubling vanish.
  */
 
+/** A run with no syllable boundary in this many characters is not text, and may end anywhere. */
+export const LONGEST_SYLLABLE = 32;
+
 export const HALANT = "्";
 export const NUKTA = "़";
 export const REPH = "र्";

@@ -7,14 +7,16 @@ export const LATIN_LETTER = /[A-Za-z]/;
 export const INVISIBLES = "\u00ad\u200b\u200c\u200d\u200e\u200f\u2060";
 
 const LINE_ENDS = "\n\r\v\f\u2028\u2029";
+/** Replaced without a pattern, since Hermes pays dearly for each match of one. */
+const COMMON_SPACES = ["\n", "\r", "\t"];
 const ODD_SPACES = /[\t-\r\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]/g;
 /** The characters of both encodings. One anchored run is far quicker on Hermes than a search. */
 const NO_ODD_SPACE = /^[ -~\u00a1-\u097f\u200b-\u2027\u2030-\u205e]*/;
 
 /** Splits at each white-space character, so one character of `text` lies between neighbours. */
 export function splitWords(text: string): string[] {
-  // Line feeds are common, and Hermes pays dearly for each match of a pattern.
-  const flat = text.includes("\n") ? text.split("\n").join(" ") : text;
+  let flat = text;
+  for (const space of COMMON_SPACES) if (flat.includes(space)) flat = flat.split(space).join(" ");
   const isClean = NO_ODD_SPACE.exec(flat)![0].length === flat.length;
   return (isClean ? flat : flat.replace(ODD_SPACES, " ")).split(" ");
 }
