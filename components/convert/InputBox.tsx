@@ -93,7 +93,7 @@ export function InputBox({
           onSelectionChange={({ nativeEvent }) => noteSelection(nativeEvent.selection)}
           onFocus={() => onFocusChange(true)}
           onBlur={() => onFocusChange(false)}
-          className="flex-1 py-1"
+          className="flex-1 py-1 web:[contain:strict]"
         />
         {(cramped || (focused && kruti)) && (
           <View {...KEEPS_FOCUS} className="flex-row justify-end border-t border-divider bg-inset">

@@ -43,6 +43,7 @@ export function OutputText({ label, kruti, following }: OutputTextProps) {
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         {...scrollProps}
+        className="web:[contain:strict]"
         style={StyleSheet.absoluteFill}
         contentContainerClassName="px-3 py-1"
       >
