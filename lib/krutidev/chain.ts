@@ -1,7 +1,7 @@
 /** The parts of neighbouring words in a row, each with its odds in that company. */
-import { englishOdds } from "./key-model";
+import { englishOdds, listedOdds } from "./key-model";
 import type { Part, PartReader } from "./parts";
-import { LIKELY, SURE } from "./shapes";
+import { LIKELY, shapeOdds, SURE } from "./shapes";
 import { isDigit, isLineEnd } from "./text";
 import { canTakeSign, type Word, type WordReader } from "./words";
 
@@ -28,6 +28,8 @@ export const CHANGE = { atSpace: 3, inWord: 4, atBreak: 1.5, atLineEnd: 2.5 };
 const STRAY_SPACE = 4;
 /** A word with these odds is English enough to lend its reading to a letter beside it. */
 const ENGLISH = 4;
+/** Listed or shaped this surely, a word is Latin though it begins with a sign: `S/o`, `SBIN0042`. */
+const KNOWN = 8;
 
 const AMPERSAND = /(?:\s&\s|\b[A-Z]{1,2}&[A-Z])$/;
 
@@ -38,6 +40,8 @@ function strayOdds({ source, words, starts }: Words, index: number, read: WordRe
   if (!tail?.headless || !head || isLineEnd(source, starts[index + 1]! - 1)) return SURE;
   if (!canTakeSign(head) || (head.odds > ENGLISH && head.keys.length > 2)) return SURE;
   if (tail.odds > 2 * CHANGE.atSpace && tail.keys.length > 4) return SURE;
+  if (tail.keys.length > 2 && (listedOdds(tail.keys) ?? shapeOdds(tail.keys) ?? 0) >= KNOWN)
+    return SURE;
   const joined = read(head.keys + tail.keys);
   if (joined.faults > 0) return SURE;
   // What the tail adds counts too: a Hindi head must not carry an English word in.

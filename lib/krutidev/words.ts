@@ -28,8 +28,8 @@ const PLAIN_BELOW = -2;
 const TO_THE_END = {};
 /** No common English word sinks this low part of the way through. */
 const UNTIL_SETTLED = { floor: -10.5 };
-/** Beside a digit, these may be Latin: `1,000`, `10:30`, `5cm`, `B2`. */
-const LATIN_BY_DIGIT = /\d[,:–—A-Za-z]|[B-Z–—][1-9]/;
+/** Beside a digit, these may be Latin: `1,000`, `10:30`, `5cm`, `B2`, `No.2`. */
+const LATIN_BY_DIGIT = /\d[,:–—A-Za-z]|[B-Z.–—][1-9]/;
 
 function startsWithSign(keys: string, { glyphs }: Syllabary): boolean {
   const role = glyphs[keys.charCodeAt(0)]?.role;
