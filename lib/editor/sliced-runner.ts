@@ -38,12 +38,8 @@ export function createSlicedRunner(onLateResult: (result: LiveConversion) => voi
     },
     /** Replaces older work and converts to the end. */
     whole(draft: Draft): LiveConversion {
-      cancel();
       live.begin(draft.input, draft);
-      for (;;) {
-        const result = live.step();
-        if (result) return result;
-      }
+      return work(Infinity)!;
     },
     /** Completes any unfinished work now. */
     finish() {
