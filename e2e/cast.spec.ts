@@ -1,6 +1,5 @@
-import { readFileSync } from "node:fs";
-
 import { button, clipboardText, expect, input, output, test } from "./support/app";
+import { accessFaults } from "./support/audit";
 
 const DESK = { width: 1280, height: 720 };
 const LONG = "ueLrs nqfu;k fdrkc\n".repeat(300);
@@ -31,12 +30,6 @@ async function cast(phone, { text = "", typing = false, prepare } = {}) {
   await pc.goto(url);
   await expect(status(pc)).toHaveText("Live");
   return { pc, url };
-}
-
-async function accessFaults(page) {
-  await page.evaluate(readFileSync("node_modules/axe-core/axe.min.js", "utf8"));
-  const { violations } = await page.evaluate(() => window.axe.run());
-  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
 test("acceptance 10: the PC's page shows an edit within a second", async ({ page }) => {

@@ -27,15 +27,19 @@ function enlargeText(scale) {
   }
 }
 
+/** All that axe-core finds, of any impact. */
+export async function accessFaults(page, options = {}) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate((given) => window.axe.run(document, given), options);
+  return violations.map(({ id, impact, nodes }) => ({ id, impact, html: nodes[0].html }));
+}
+
 /** Checks what the page shows now, and leaves a picture of it in test-results/. */
 export async function audit(page, path, textScale = 1) {
   if (textScale !== 1) await page.evaluate(enlargeText, textScale);
   await page.screenshot({ path, animations: "disabled" });
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate("axe.run({ preload: false })");
-  const serious = violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  const faults = await accessFaults(page, { preload: false });
+  const serious = faults.filter(({ impact }) => impact === "serious" || impact === "critical");
   expect.soft(serious, path).toEqual([]);
   expect.soft(await page.evaluate(smallControls), path).toEqual([]);
 }
